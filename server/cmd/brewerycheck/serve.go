@@ -1,0 +1,47 @@
+package main
+
+import (
+	"fmt"
+	"log/slog"
+	"net"
+
+	"github.com/spf13/cobra"
+
+	"brewerycheck.org/server/internal/app"
+	"brewerycheck.org/server/internal/clock"
+	"brewerycheck.org/server/internal/config"
+	"brewerycheck.org/server/internal/mail"
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Serve the API and run the background jobs",
+		Args:  cobra.NoArgs,
+		RunE:  runServe,
+	}
+}
+
+func runServe(command *cobra.Command, _ []string) error {
+	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	mailSender, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
+	application, err := app.Start(command.Context(), app.Options{Settings: settings, Logger: logger, Clock: clock.System{}, Mail: mailSender})
+	if err != nil {
+		return err
+	}
+	defer application.Close()
+
+	listener, err := net.Listen("tcp", settings.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return app.ServeHTTP(command.Context(), listener, application.Handler, logger)
+}

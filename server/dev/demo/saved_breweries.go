@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func (s *seeder) seedSavedBreweries(_ context.Context) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func (s *seeder) seedTrails(_ context.Context) error {
+	return nil
+}

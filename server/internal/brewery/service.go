@@ -1,0 +1,17 @@
+// Package brewery maintains the member directory.
+package brewery
+
+import (
+	"brewerycheck.org/server/internal/clock"
+	"brewerycheck.org/server/internal/database"
+	"brewerycheck.org/server/internal/media"
+	"brewerycheck.org/server/internal/realtime"
+)
+
+// Service runs the brewery operations.
+type Service struct {
+	DB       *database.DB
+	Clock    clock.Clock
+	Media    *media.Service
+	Realtime *realtime.Hub
+}

@@ -1,0 +1,5 @@
+package worker
+
+func (w *Worker) listDealTasks() []task {
+	return nil
+}

@@ -1,0 +1,1 @@
+DROP TABLE deal_uses, deals;

@@ -1,0 +1,2 @@
+DROP TABLE support_replies, support_requests;
+DROP TYPE support_status, support_topic;

@@ -1,0 +1,2 @@
+DROP TABLE stamp_reviews;
+DROP TYPE stamp_review_status;
