@@ -1,0 +1,31 @@
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../styles/colors';
+import { useTheme } from '../../styles/theme';
+import { textVariants, type TextVariant } from '../../styles/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Text that is already large scales less, as the platforms' own title styles do. */
+const maxScaledFontSize = 44;
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  const variantStyle = textVariants[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScaledFontSize / variantStyle.fontSize}
+      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { toneColors, type Tone } from '../../styles/colors';
+import { minTouchTarget, radii, spacing } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { layoutStyles, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  title?: string;
+  message: string;
+  tone?: Tone;
+  icon?: IconComponent;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'points',
+  icon = CircleAlert,
+  action,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = toneColors[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+  return (
+    <Row
+      role={isError ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} size={17} color={foreground} />
+      <AppText variant="caption" color={foreground} style={[layoutStyles.fill, styles.message]}>
+        {title && (
+          <AppText variant="captionStrong" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        {title ? ` · ${message}` : message}
+      </AppText>
+      {action && (
+        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <AppText
+            variant="captionStrong"
+            color={foreground}
+            align="right"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
+  message: { paddingVertical: 10 },
+  action: {
+    minHeight: minTouchTarget,
+    minWidth: minTouchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

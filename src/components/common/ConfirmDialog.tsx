@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { radii, spacing } from '../../styles/metrics';
+import { defineStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Overlay } from './Overlay';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmDialogProps extends Confirmation {
+  onAnswer(isConfirmed: boolean): void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay title={title} placement="center" onClose={() => onAnswer(false)}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Column gap="sm">
+          <AppText variant="heading" role="heading" align="center">
+            {title}
+          </AppText>
+          <AppText variant="bodySmall" color="textMuted" align="center">
+            {message}
+          </AppText>
+        </Column>
+        <Column gap="xs">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'filled'}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="text"
+            onPress={() => onAnswer(false)}
+          />
+        </Column>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  dialog: {
+    flexGrow: 0,
+    borderRadius: radii.hero,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.xl, padding: spacing.xl, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,23 @@
+import type Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import type { ColorName } from '../../styles/colors';
+import { useTheme } from '../../styles/theme';
+
+export type IconComponent = typeof Check;
+
+interface IconProps {
+  icon: IconComponent;
+  size?: number;
+  color?: ColorName;
+  strokeWidth?: number;
+}
+
+/** A decorative Lucide icon in a theme color. */
+export function Icon({ icon: Glyph, size = 20, color = 'text', strokeWidth }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

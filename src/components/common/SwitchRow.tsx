@@ -1,0 +1,30 @@
+import { Switch } from 'react-native';
+import { useTheme } from '../../styles/theme';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  description: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ title, description, value, onChange }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      title={title}
+      description={description}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={colors.white}
+          ios_backgroundColor={colors.inputBorder}
+        />
+      }
+    />
+  );
+}
