@@ -1,0 +1,8 @@
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

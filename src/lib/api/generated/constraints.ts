@@ -1,0 +1,280 @@
+// Code generated from server/api/openapi.yaml by `npm run generate`. DO NOT EDIT.
+export const constraints = {
+  "ErrorBody": {
+    "code": {
+      "enum": [
+        "validation_failed",
+        "invalid_access_token",
+        "forbidden",
+        "not_found",
+        "method_not_allowed",
+        "body_too_large",
+        "body_incomplete",
+        "rate_limited",
+        "service_unavailable",
+        "internal_error",
+        "wrong_password",
+        "unknown_email",
+        "email_taken",
+        "invalid_refresh_token",
+        "distance_exceeded",
+        "already_checked_in",
+        "low_accuracy",
+        "check_in_expired",
+        "brewery_unavailable",
+        "unsupported_image",
+        "image_too_large",
+        "media_unavailable"
+      ]
+    }
+  },
+  "ErrorCode": {
+    "enum": [
+      "validation_failed",
+      "invalid_access_token",
+      "forbidden",
+      "not_found",
+      "method_not_allowed",
+      "body_too_large",
+      "body_incomplete",
+      "rate_limited",
+      "service_unavailable",
+      "internal_error",
+      "wrong_password",
+      "unknown_email",
+      "email_taken",
+      "invalid_refresh_token",
+      "distance_exceeded",
+      "already_checked_in",
+      "low_accuracy",
+      "check_in_expired",
+      "brewery_unavailable",
+      "unsupported_image",
+      "image_too_large",
+      "media_unavailable"
+    ]
+  },
+  "Latitude": {
+    "minimum": -90,
+    "maximum": 90
+  },
+  "Longitude": {
+    "minimum": -180,
+    "maximum": 180
+  },
+  "Region": {
+    "enum": [
+      "North Texas",
+      "Central Texas",
+      "Hill Country",
+      "Gulf Coast",
+      "East Texas",
+      "South Texas",
+      "West Texas",
+      "Panhandle"
+    ]
+  },
+  "TimeZone": {
+    "enum": [
+      "America/Chicago",
+      "America/Denver"
+    ]
+  },
+  "WebUrl": {
+    "maxLength": 500,
+    "pattern": "^([hH][tT][tT][pP][sS]?://[^\\s/?#]+\\S*)?$",
+    "x-error-message": "Enter a link that starts with https://"
+  },
+  "Email": {
+    "maxLength": 254,
+    "pattern": "^\\s*[^\\s@<>,;\"]+@[^\\s@<>,;\".]+(\\.[^\\s@<>,;\".]+)+\\s*$",
+    "x-error-message": "Enter an email address like name@example.com"
+  },
+  "NewPassword": {
+    "minLength": 8,
+    "maxLength": 72
+  },
+  "DisplayName": {
+    "minLength": 2,
+    "maxLength": 30,
+    "pattern": "^\\s*\\S[^\\r\\n]*\\S\\s*$",
+    "x-error-message": "Use 2 to 30 characters"
+  },
+  "Role": {
+    "enum": [
+      "visitor",
+      "staff",
+      "admin"
+    ]
+  },
+  "Registration": {
+    "email": {
+      "maxLength": 254,
+      "pattern": "^\\s*[^\\s@<>,;\"]+@[^\\s@<>,;\".]+(\\.[^\\s@<>,;\".]+)+\\s*$",
+      "x-error-message": "Enter an email address like name@example.com"
+    },
+    "password": {
+      "minLength": 8,
+      "maxLength": 72
+    },
+    "displayName": {
+      "minLength": 2,
+      "maxLength": 30,
+      "pattern": "^\\s*\\S[^\\r\\n]*\\S\\s*$",
+      "x-error-message": "Use 2 to 30 characters"
+    },
+    "referralCode": {
+      "maxLength": 32
+    }
+  },
+  "Credentials": {
+    "email": {
+      "maxLength": 254,
+      "pattern": "^\\s*[^\\s@<>,;\"]+@[^\\s@<>,;\".]+(\\.[^\\s@<>,;\".]+)+\\s*$",
+      "x-error-message": "Enter an email address like name@example.com"
+    },
+    "password": {
+      "minLength": 1,
+      "maxLength": 1024
+    }
+  },
+  "SessionReference": {
+    "refreshToken": {
+      "maxLength": 200
+    }
+  },
+  "User": {
+    "role": {
+      "enum": [
+        "visitor",
+        "staff",
+        "admin"
+      ]
+    }
+  },
+  "Brewery": {
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    },
+    "region": {
+      "enum": [
+        "North Texas",
+        "Central Texas",
+        "Hill Country",
+        "Gulf Coast",
+        "East Texas",
+        "South Texas",
+        "West Texas",
+        "Panhandle"
+      ]
+    },
+    "timeZone": {
+      "enum": [
+        "America/Chicago",
+        "America/Denver"
+      ]
+    }
+  },
+  "WeeklyHours": {
+    "mon": {
+      "maxItems": 4
+    },
+    "tue": {
+      "maxItems": 4
+    },
+    "wed": {
+      "maxItems": 4
+    },
+    "thu": {
+      "maxItems": 4
+    },
+    "fri": {
+      "maxItems": 4
+    },
+    "sat": {
+      "maxItems": 4
+    },
+    "sun": {
+      "maxItems": 4
+    }
+  },
+  "DailyHours": {
+    "maxItems": 4
+  },
+  "HoursRange": {
+    "open": {
+      "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$",
+      "x-error-message": "Enter a time from 00:00 to 23:59"
+    },
+    "close": {
+      "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$",
+      "x-error-message": "Enter a time from 00:00 to 23:59"
+    }
+  },
+  "TimeOfDay": {
+    "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$",
+    "x-error-message": "Enter a time from 00:00 to 23:59"
+  },
+  "CheckInNote": {
+    "maxLength": 280
+  },
+  "NewCheckIn": {
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    },
+    "accuracyM": {
+      "minimum": 0
+    },
+    "note": {
+      "maxLength": 280
+    }
+  },
+  "CheckIn": {
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    }
+  },
+  "CheckInPhoto": {
+    "photoUrl": {
+      "maxLength": 500
+    }
+  },
+  "MediaUrl": {
+    "maxLength": 500
+  },
+  "Stamp": {
+    "region": {
+      "enum": [
+        "North Texas",
+        "Central Texas",
+        "Hill Country",
+        "Gulf Coast",
+        "East Texas",
+        "South Texas",
+        "West Texas",
+        "Panhandle"
+      ]
+    },
+    "timeZone": {
+      "enum": [
+        "America/Chicago",
+        "America/Denver"
+      ]
+    }
+  }
+} as const;

@@ -1,0 +1,444 @@
+// Code generated from server/api/openapi.yaml by `npm run generate`. DO NOT EDIT.
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+  "me",
+  "breweries",
+  "checkIns",
+  "passport",
+  "ledger",
+  "leaderboard",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getLiveness: build.query<GetLivenessApiResponse, GetLivenessApiArg>({
+        query: () => ({ url: `/healthz` }),
+        providesTags: [],
+      }),
+      probeReachability: build.mutation<
+        ProbeReachabilityApiResponse,
+        ProbeReachabilityApiArg
+      >({
+        query: () => ({ url: `/healthz`, method: "HEAD" }),
+        invalidatesTags: [],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/readyz` }),
+        providesTags: [],
+      }),
+      register: build.mutation<RegisterApiResponse, RegisterApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/register`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      refreshSession: build.mutation<
+        RefreshSessionApiResponse,
+        RefreshSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/logout`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      listBreweries: build.query<ListBreweriesApiResponse, ListBreweriesApiArg>(
+        {
+          query: () => ({ url: `/breweries` }),
+          providesTags: ["breweries"],
+        },
+      ),
+      createCheckIn: build.mutation<
+        CreateCheckInApiResponse,
+        CreateCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkins`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [
+          "checkIns",
+          "passport",
+          "me",
+          "ledger",
+          "leaderboard",
+        ],
+      }),
+      listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
+        query: (queryArg) => ({
+          url: `/checkins`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["checkIns"],
+      }),
+      attachCheckInPhoto: build.mutation<
+        AttachCheckInPhotoApiResponse,
+        AttachCheckInPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkins/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["checkIns"],
+      }),
+      deleteCheckIn: build.mutation<
+        DeleteCheckInApiResponse,
+        DeleteCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkins/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["checkIns"],
+      }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: [],
+      }),
+      getPassport: build.query<GetPassportApiResponse, GetPassportApiArg>({
+        query: () => ({ url: `/passport` }),
+        providesTags: ["passport"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetLivenessApiResponse = unknown;
+export type GetLivenessApiArg = void;
+export type ProbeReachabilityApiResponse = unknown;
+export type ProbeReachabilityApiArg = void;
+export type GetReadinessApiResponse = unknown;
+export type GetReadinessApiArg = void;
+export type RegisterApiResponse = /** status 201 A new session. */ Session;
+export type RegisterApiArg = {
+  body: Registration;
+};
+export type LogInApiResponse = /** status 200 A new session. */ Session;
+export type LogInApiArg = {
+  body: Credentials;
+};
+export type RefreshSessionApiResponse = /** status 200 New tokens. */ TokenPair;
+export type RefreshSessionApiArg = {
+  body: SessionReference;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = {
+  body: SessionReference;
+};
+export type GetMeApiResponse = /** status 200 The signed-in user. */ User;
+export type GetMeApiArg = void;
+export type ListBreweriesApiResponse =
+  /** status 200 The directory. */ BreweryDirectory;
+export type ListBreweriesApiArg = void;
+export type CreateCheckInApiResponse =
+  /** status 201 The outcome. */ CheckInOutcome;
+export type CreateCheckInApiArg = {
+  body: NewCheckIn;
+};
+export type ListCheckInsApiResponse = /** status 200 One page. */ {
+  items: CheckIn[];
+  nextCursor?: string;
+};
+export type ListCheckInsApiArg = {
+  /** The previous page's nextCursor. A page holds 50 items. */
+  cursor?: string;
+};
+export type AttachCheckInPhotoApiResponse =
+  /** status 200 The check-in. */ CheckIn;
+export type AttachCheckInPhotoApiArg = {
+  id: string;
+  body: CheckInPhoto;
+};
+export type DeleteCheckInApiResponse = unknown;
+export type DeleteCheckInApiArg = {
+  id: string;
+};
+export type UploadMediaApiResponse =
+  /** status 201 The stored image. It is deleted after 24 hours unless something refers to it. */ {
+    url: string;
+  };
+export type UploadMediaApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetMediaApiResponse = /** status 200 The image. */ Blob;
+export type GetMediaApiArg = {
+  id: string;
+  /** full is at most 2048 px on its longer side, and small at most 480 px. */
+  size?: "full" | "small";
+};
+export type GetPassportApiResponse =
+  /** status 200 The caller's passport. */ Passport;
+export type GetPassportApiArg = void;
+export type ErrorCode =
+  | "validation_failed"
+  | "invalid_access_token"
+  | "forbidden"
+  | "not_found"
+  | "method_not_allowed"
+  | "body_too_large"
+  | "body_incomplete"
+  | "rate_limited"
+  | "service_unavailable"
+  | "internal_error"
+  | "wrong_password"
+  | "unknown_email"
+  | "email_taken"
+  | "invalid_refresh_token"
+  | "distance_exceeded"
+  | "already_checked_in"
+  | "low_accuracy"
+  | "check_in_expired"
+  | "brewery_unavailable"
+  | "unsupported_image"
+  | "image_too_large"
+  | "media_unavailable";
+export type ErrorBody = {
+  code: ErrorCode;
+  /** Fit to show to the user. */
+  message: string;
+  /** Messages by field name. Nested names are joined by dots. */
+  fields?: {
+    [key: string]: string;
+  };
+  /** With distance_exceeded. */
+  distanceM?: number;
+  /** With already_checked_in. */
+  nextCheckInAt?: string;
+};
+export type Role = "visitor" | "staff" | "admin";
+export type User = {
+  id: string;
+  /** The access token's subject. */
+  authSub: string;
+  email: string;
+  displayName: string;
+  avatarUrl?: string;
+  birthYearConfirmed: boolean;
+  showOnLeaderboard: boolean;
+  role: Role;
+  staffBreweryId?: string;
+  referralCode: string;
+  referredBy?: string;
+  pointsBalance: number;
+  pointsLifetime: number;
+  createdAt: string;
+};
+export type Session = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+};
+export type Email = string;
+export type NewPassword = string;
+export type DisplayName = string;
+export type Registration = {
+  email: Email;
+  password: NewPassword;
+  displayName: DisplayName;
+  /** Must be true. */
+  birthYearConfirmed: boolean;
+  referralCode?: string;
+};
+export type Credentials = {
+  email: Email;
+  password: string;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type SessionReference = {
+  refreshToken: string;
+};
+export type Latitude = number;
+export type Longitude = number;
+export type Region =
+  | "North Texas"
+  | "Central Texas"
+  | "Hill Country"
+  | "Gulf Coast"
+  | "East Texas"
+  | "South Texas"
+  | "West Texas"
+  | "Panhandle";
+export type TimeZone = "America/Chicago" | "America/Denver";
+export type TimeOfDay = string;
+export type HoursRange = {
+  open: TimeOfDay;
+  close: TimeOfDay;
+};
+export type DailyHours = HoursRange[];
+export type WeeklyHours = {
+  mon?: DailyHours;
+  tue?: DailyHours;
+  wed?: DailyHours;
+  thu?: DailyHours;
+  fri?: DailyHours;
+  sat?: DailyHours;
+  sun?: DailyHours;
+};
+export type Brewery = {
+  id: string;
+  name: string;
+  address: string;
+  city: string;
+  zip: string;
+  lat: Latitude;
+  lng: Longitude;
+  region: Region;
+  timeZone: TimeZone;
+  hours?: WeeklyHours;
+  description: string;
+  phone?: string;
+  websiteUrl?: string;
+  photoUrl?: string;
+  isMember: boolean;
+  archived: boolean;
+};
+export type CheckInRules = {
+  maxDistanceM: number;
+  maxAccuracyM: number;
+  maxQueueHours: number;
+  intervalHours: number;
+  stampPoints: number;
+  badgePoints: number;
+  referralPoints: number;
+};
+export type BreweryDirectory = {
+  items: Brewery[];
+  checkInRules: CheckInRules;
+  /** The value of the ETag header. */
+  etag: string;
+};
+export type CheckIn = {
+  id: string;
+  userId: string;
+  breweryId: string;
+  lat?: Latitude;
+  lng?: Longitude;
+  accuracyM?: number;
+  photoUrl?: string;
+  note?: string;
+  isNewStamp: boolean;
+  /** The stamp's points without any badge's. */
+  pointsAwarded: number;
+  capturedAt: string;
+  createdAt: string;
+  deleted: boolean;
+};
+export type Badge = {
+  id: string;
+  name: string;
+  description: string;
+  threshold: number;
+  iconUrl?: string;
+  archived: boolean;
+  /** Absent while locked. */
+  earnedAt?: string;
+};
+export type CheckInOutcome = {
+  checkIn: CheckIn;
+  unlockedBadges: Badge[];
+  pointsBalance: number;
+  stampCount: number;
+};
+export type CheckInNote = string;
+export type NewCheckIn = {
+  id: string;
+  breweryId: string;
+  lat: Latitude;
+  lng: Longitude;
+  accuracyM: number;
+  capturedAt: string;
+  /** From the same clock as capturedAt, so that the clock's error cancels out. */
+  sentAt?: string;
+  note?: CheckInNote;
+  isLocationMocked?: boolean;
+};
+export type MediaUrl = string;
+export type CheckInPhoto = {
+  photoUrl: MediaUrl;
+};
+export type Stamp = {
+  breweryId: string;
+  firstCheckInId: string;
+  stampedAt: string;
+  breweryName: string;
+  city: string;
+  region: Region;
+  timeZone: TimeZone;
+  isFormerMember: boolean;
+};
+export type Passport = {
+  stampCount: number;
+  /** Active members plus the caller's stamps from former members. */
+  breweryCount: number;
+  pointsBalance: number;
+  /** Newest first. */
+  stamps: Stamp[];
+  /** Active badges and earned archived ones, by threshold. */
+  badges: Badge[];
+};
+export const {
+  useGetLivenessQuery,
+  useProbeReachabilityMutation,
+  useGetReadinessQuery,
+  useRegisterMutation,
+  useLogInMutation,
+  useRefreshSessionMutation,
+  useLogOutMutation,
+  useGetMeQuery,
+  useListBreweriesQuery,
+  useCreateCheckInMutation,
+  useListCheckInsQuery,
+  useAttachCheckInPhotoMutation,
+  useDeleteCheckInMutation,
+  useUploadMediaMutation,
+  useGetMediaQuery,
+  useGetPassportQuery,
+} = injectedRtkApi;

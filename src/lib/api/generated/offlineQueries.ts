@@ -1,0 +1,19 @@
+// Code generated from server/api/openapi.yaml by `npm run generate`. DO NOT EDIT.
+export const offlineQueries = [
+  {
+    "endpointName": "getMe",
+    "hasParameters": false
+  },
+  {
+    "endpointName": "listBreweries",
+    "hasParameters": false
+  },
+  {
+    "endpointName": "listCheckIns",
+    "hasParameters": true
+  },
+  {
+    "endpointName": "getPassport",
+    "hasParameters": false
+  }
+] as const;

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type DiscoverRoutes = {
+  BreweryDetail: { breweryId: string };
+};
+
+export const discoverScreens: ScreenDefinitions<DiscoverRoutes> = {};

@@ -1,0 +1,8 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type EventRoutes = {
+  EventDetail: { eventId: string };
+  AdminEvents: undefined;
+};
+
+export const eventScreens: ScreenDefinitions<EventRoutes> = {};

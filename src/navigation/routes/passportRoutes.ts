@@ -1,0 +1,8 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type PassportRoutes = {
+  CheckIn: { breweryId: string };
+  PointsActivity: undefined;
+};
+
+export const passportScreens: ScreenDefinitions<PassportRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type StampReviewRoutes = {
+  AdminStampReviews: undefined;
+};
+
+export const stampReviewScreens: ScreenDefinitions<StampReviewRoutes> = {};

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { Skeleton } from '../../components/common/Skeleton';
+
+export function EventsScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame title={t('tabs.Events')} leading="none">
+      <Skeleton />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const checkInQueueSlice = createSlice({
+  name: 'checkInQueue',
+  initialState: {},
+  reducers: {},
+});
