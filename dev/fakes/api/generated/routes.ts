@@ -1,0 +1,99 @@
+// Code generated from server/api/openapi.yaml by `npm run generate`. DO NOT EDIT.
+export const routes = [
+  {
+    "endpointName": "getLiveness",
+    "method": "get",
+    "path": "/healthz",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "probeReachability",
+    "method": "head",
+    "path": "/healthz",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "getReadiness",
+    "method": "get",
+    "path": "/readyz",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "register",
+    "method": "post",
+    "path": "/auth/register",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "logIn",
+    "method": "post",
+    "path": "/auth/login",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "refreshSession",
+    "method": "post",
+    "path": "/auth/refresh",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "logOut",
+    "method": "post",
+    "path": "/auth/logout",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "getMe",
+    "method": "get",
+    "path": "/me",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "listBreweries",
+    "method": "get",
+    "path": "/breweries",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "createCheckIn",
+    "method": "post",
+    "path": "/checkins",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "listCheckIns",
+    "method": "get",
+    "path": "/checkins",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "attachCheckInPhoto",
+    "method": "patch",
+    "path": "/checkins/{id}",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "deleteCheckIn",
+    "method": "delete",
+    "path": "/checkins/{id}",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "uploadMedia",
+    "method": "post",
+    "path": "/media",
+    "requiresToken": true
+  },
+  {
+    "endpointName": "getMedia",
+    "method": "get",
+    "path": "/media/{id}",
+    "requiresToken": false
+  },
+  {
+    "endpointName": "getPassport",
+    "method": "get",
+    "path": "/passport",
+    "requiresToken": true
+  }
+] as const;

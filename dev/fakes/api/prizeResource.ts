@@ -1,0 +1,7 @@
+import type { CoreRecords } from './coreRecords';
+import type { Handlers } from './handlerTypes';
+
+export function createPrizeResource(_core: CoreRecords) {
+  const handlers: Handlers = {};
+  return { handlers };
+}

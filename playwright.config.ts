@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './e2e/support/environment';
+
+export default defineConfig({ ...baseConfig, testDir: 'e2e', testMatch: '*.spec.ts' });
