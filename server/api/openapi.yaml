@@ -45,6 +45,39 @@ paths:
           description: Ready.
         default:
           $ref: '#/components/responses/Error'
+  /me:
+    patch:
+      operationId: updateMe
+      summary: Changes only the fields that are present.
+      tags: [me, leaderboard]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileChanges'
+      responses:
+        '200':
+          description: The signed-in user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: getMe
+      x-offline: true
+      tags: [me]
+      responses:
+        '200':
+          description: The signed-in user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
   /auth/register:
     post:
       operationId: register
@@ -111,20 +144,6 @@ paths:
       responses:
         '204':
           description: The session no longer exists.
-        default:
-          $ref: '#/components/responses/Error'
-  /me:
-    get:
-      operationId: getMe
-      x-offline: true
-      tags: [me]
-      responses:
-        '200':
-          description: The signed-in user.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Error'
   /breweries:
@@ -354,6 +373,7 @@ components:
         - rate_limited
         - service_unavailable
         - internal_error
+        - last_admin
         - wrong_password
         - unknown_email
         - email_taken
@@ -388,6 +408,15 @@ components:
       maxLength: 500
       pattern: '^([hH][tT][tT][pP][sS]?://[^\s/?#]+\S*)?$'
       x-error-message: Enter a link that starts with https://
+    ProfileChanges:
+      type: object
+      properties:
+        displayName:
+          $ref: '#/components/schemas/DisplayName'
+        avatarUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        showOnLeaderboard:
+          type: boolean
     Email:
       type: string
       maxLength: 254
