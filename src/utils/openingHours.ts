@@ -1,0 +1,108 @@
+// Hours are wall clock times, so they are compared as minutes since Monday 00:00 in the brewery's
+// zone. A clock change then needs no special case.
+import type { TimeZone, WeeklyHours } from '../lib/api/generated/endpoints';
+import { millisecondsPerMinute, toUtcDate, toWallClock } from './timeZone';
+
+export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export type Weekday = (typeof weekdays)[number];
+
+export const minutesPerDay = 24 * 60;
+const minutesPerWeek = weekdays.length * minutesPerDay;
+const closingSoonMinutes = 60;
+
+/** `opensAt` and `closesAt` are minutes of the week, and may continue into the next week. */
+export type OpenStatus =
+  | { kind: 'unknown' | 'alwaysOpen' | 'alwaysClosed' }
+  | { kind: 'open' | 'closingSoon'; closesAt: number }
+  | { kind: 'closed'; opensAt: number };
+
+interface Interval {
+  start: number;
+  end: number;
+}
+
+const latestResultsByZone = new Map<TimeZone, { epochMinute: number; minuteOfWeek: number }>();
+
+/** Caches the result per zone, because a list asks once for each brewery. */
+export function getMinuteOfWeek(nowMs: number, timeZone: TimeZone): number {
+  const epochMinute = Math.floor(nowMs / millisecondsPerMinute);
+  const latestResult = latestResultsByZone.get(timeZone);
+  if (latestResult?.epochMinute === epochMinute) {
+    return latestResult.minuteOfWeek;
+  }
+  const time = toWallClock(nowMs, timeZone);
+  const daysSinceMonday = (toUtcDate(time).getUTCDay() + 6) % 7;
+  const minuteOfWeek = daysSinceMonday * minutesPerDay + time.hour * 60 + time.minute;
+  latestResultsByZone.set(timeZone, { epochMinute, minuteOfWeek });
+  return minuteOfWeek;
+}
+
+export function getWeekday(minuteOfWeek: number): Weekday {
+  return weekdays[Math.floor(minuteOfWeek / minutesPerDay) % weekdays.length];
+}
+
+/** Converts "HH:MM" to minutes since midnight. */
+export function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function hasListedHours(hours: WeeklyHours | undefined): hours is WeeklyHours {
+  return weekdays.some(weekday => hours?.[weekday] !== undefined);
+}
+
+function listIntervals(hours: WeeklyHours): Interval[] {
+  const intervals: Interval[] = [];
+  weekdays.forEach((weekday, dayIndex) => {
+    for (const { open, close } of hours[weekday] ?? []) {
+      const closingDayIndex = close <= open ? dayIndex + 1 : dayIndex;
+      intervals.push({
+        start: dayIndex * minutesPerDay + parseMinuteOfDay(open),
+        end: closingDayIndex * minutesPerDay + parseMinuteOfDay(close),
+      });
+    }
+  });
+  return intervals;
+}
+
+/** Counts forward from one minute of the week to the next occurrence of another. */
+function countMinutesBetween(from: number, to: number): number {
+  return (((to - from) % minutesPerWeek) + minutesPerWeek) % minutesPerWeek;
+}
+
+/** Returns 0 when no interval contains `minuteOfWeek`. */
+function countRemainingMinutes(intervals: Interval[], minuteOfWeek: number): number {
+  return Math.max(
+    0,
+    ...intervals.map(({ start, end }) => end - start - countMinutesBetween(start, minuteOfWeek)),
+  );
+}
+
+export function isOpenAt(hours: WeeklyHours | undefined, minuteOfWeek: number): boolean {
+  return hours !== undefined && countRemainingMinutes(listIntervals(hours), minuteOfWeek) > 0;
+}
+
+export function getOpenStatus(hours: WeeklyHours | undefined, minuteOfWeek: number): OpenStatus {
+  if (!hasListedHours(hours)) {
+    return { kind: 'unknown' };
+  }
+  const intervals = listIntervals(hours);
+  if (intervals.length === 0) {
+    return { kind: 'alwaysClosed' };
+  }
+  if (countRemainingMinutes(intervals, minuteOfWeek) === 0) {
+    const delays = intervals.map(({ start }) => countMinutesBetween(minuteOfWeek, start));
+    return { kind: 'closed', opensAt: minuteOfWeek + Math.min(...delays) };
+  }
+
+  // Ranges that touch or overlap are one opening.
+  let closesAt = minuteOfWeek;
+  while (closesAt < minuteOfWeek + minutesPerWeek) {
+    const remainingMinutes = countRemainingMinutes(intervals, closesAt);
+    if (remainingMinutes === 0) {
+      const isClosingSoon = closesAt - minuteOfWeek <= closingSoonMinutes;
+      return { kind: isClosingSoon ? 'closingSoon' : 'open', closesAt };
+    }
+    closesAt += remainingMinutes;
+  }
+  return { kind: 'alwaysOpen' };
+}
