@@ -13,11 +13,20 @@ const checkInRules = {
 };
 
 export function createBreweryResource(core: CoreRecords) {
+  /** Shared by all users. */
+  const savedBreweryIds = new Set<string>();
   const handlers: Handlers = {
     listBreweries() {
       const items = core.breweries.filter(brewery => brewery.isMember && !brewery.archived);
       return { items, checkInRules, etag: `W/"${hashText(JSON.stringify(items))}"` };
     },
+    listSavedBreweries: () => ({ items: [...savedBreweryIds].map(breweryId => ({ breweryId })) }),
+    addSavedBrewery({ id }) {
+      savedBreweryIds.add(id);
+    },
+    removeSavedBrewery({ id }) {
+      savedBreweryIds.delete(id);
+    },
   };
-  return { handlers };
+  return { handlers, savedBreweryIds };
 }
