@@ -101,3 +101,8 @@ export function suggestLocalities(text: string): Locality[] {
     : searchCities(text);
   return matches.slice(0, maxSuggestionCount);
 }
+
+/** Returns every city, largest first. */
+export function listCities(): Locality[] {
+  return getIndex().cities.map(city => city.locality);
+}
