@@ -239,6 +239,25 @@ paths:
           description: Deleted.
         default:
           $ref: '#/components/responses/Error'
+  /leaderboard:
+    get:
+      operationId: getLeaderboard
+      summary: The top 100 by stamp, badge and referral points. A tie goes to the earlier score.
+      tags: [leaderboard]
+      parameters:
+        - name: period
+          in: query
+          description: month, the default, is the current calendar month in Central time.
+          schema: {$ref: '#/components/schemas/LeaderboardPeriod'}
+      responses:
+        '200':
+          description: The ranking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leaderboard'
+        default:
+          $ref: '#/components/responses/Error'
   /media:
     post:
       operationId: uploadMedia
@@ -290,6 +309,122 @@ paths:
                 format: binary
         default:
           $ref: '#/components/responses/Error'
+  /admin/orders:
+    get:
+      operationId: listAdminOrders
+      x-roles: [admin]
+      summary: The orders with one status. Open ones are oldest first, and closed ones newest first.
+      tags: [adminOrders]
+      parameters:
+        - {name: status, in: query, description: pending when omitted., schema: {$ref: '#/components/schemas/OrderStatus'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOrderList'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/flagged-orders:
+    get:
+      operationId: listFlaggedOrders
+      x-roles: [admin]
+      summary: Every open order that has a flag, oldest first.
+      tags: [adminOrders]
+      responses:
+        '200':
+          description: The orders.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOrderList'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/orders/{id}/ship:
+    post:
+      operationId: shipOrder
+      x-roles: [admin]
+      summary: Marks a pending order shipped and notifies its owner. A repeat only sets a given trackingNumber.
+      tags: [adminOrders, adminSummary, orders]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Shipment'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrizeOrder'
+        default:
+          $ref: '#/components/responses/Error'
+  /prizes/{id}/redeem:
+    post:
+      operationId: redeemPrize
+      summary: Idempotent by the body's id, which becomes the order's. A replay returns that order.
+      x-rate-limit: 120
+      tags: [orders, prizes, passport, me, ledger]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Redemption'
+      responses:
+        '201':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrizeOrder'
+        default:
+          $ref: '#/components/responses/Error'
+  /orders:
+    get:
+      operationId: listOrders
+      x-offline: true
+      summary: All the caller's open orders, newest first, then the 100 most recently closed.
+      tags: [orders]
+      responses:
+        '200':
+          description: The orders.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/PrizeOrder'
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{id}/cancel:
+    post:
+      operationId: cancelOrder
+      summary: For the owner or an admin. Refunds and restores the stock once; a repeat returns the order.
+      tags: [orders, prizes, passport, me, ledger, adminOrders, adminSummary, adminUsers]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrizeOrder'
+        default:
+          $ref: '#/components/responses/Error'
   /passport:
     get:
       operationId: getPassport
@@ -302,6 +437,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Passport'
+        default:
+          $ref: '#/components/responses/Error'
+  /prizes:
+    get:
+      operationId: listPrizes
+      x-offline: true
+      summary: Active prizes, cheapest first, without those picked up at a former member.
+      tags: [prizes, breweries]
+      responses:
+        '200':
+          description: The prizes.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrizeList'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/prizes:
+    get:
+      operationId: listAdminPrizes
+      x-roles: [admin]
+      summary: Every prize, cheapest first.
+      tags: [prizes, breweries]
+      responses:
+        '200':
+          description: The prizes.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrizeList'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPrize
+      x-roles: [admin]
+      tags: [prizes]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPrize'
+      responses:
+        '201':
+          description: The prize.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prize'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/prizes/{id}:
+    patch:
+      operationId: updatePrize
+      x-roles: [admin]
+      summary: Changes the given fields. Existing orders keep their title, cost and brewery.
+      tags: [prizes]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrizeChanges'
+      responses:
+        '200':
+          description: The prize.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prize'
         default:
           $ref: '#/components/responses/Error'
   /saved-breweries:
@@ -398,6 +605,9 @@ components:
           type: string
           format: date-time
           description: With already_checked_in.
+        currentStock:
+          type: integer
+          description: With stock_changed.
     ErrorCode:
       type: string
       enum:
@@ -424,6 +634,12 @@ components:
         - unsupported_image
         - image_too_large
         - media_unavailable
+        - insufficient_points
+        - out_of_stock
+        - prize_unavailable
+        - cost_changed
+        - order_closed
+        - stock_changed
     Latitude:
       type: number
       format: double
@@ -757,10 +973,174 @@ components:
       properties:
         photoUrl:
           $ref: '#/components/schemas/MediaUrl'
+    LeaderboardPeriod:
+      type: string
+      enum: [month, all]
+    Leaderboard:
+      type: object
+      required: [items, currentUser]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaderboardEntry'
+        currentUser:
+          $ref: '#/components/schemas/OwnRank'
+    LeaderboardEntry:
+      type: object
+      required: [rank, displayName, points, isCurrentUser]
+      properties:
+        rank:
+          type: integer
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+        points:
+          type: integer
+        isCurrentUser:
+          type: boolean
+    OwnRank:
+      type: object
+      required: [points, isHidden]
+      properties:
+        rank:
+          type: integer
+          description: Absent when the caller is hidden or has no points in the period.
+        points:
+          type: integer
+        isHidden:
+          type: boolean
+          description: By the caller's setting or an admin's exclusion.
     MediaUrl:
       type: string
       description: A URL that POST /media returned to the caller. An empty string means none.
       maxLength: 500
+    Shipment:
+      type: object
+      properties:
+        trackingNumber:
+          type: string
+          maxLength: 60
+          description: An empty string means none.
+    ActivityFlag:
+      type: string
+      enum: [mockedLocation, impossibleTravel, deletedReferrals]
+    AdminOrder:
+      type: object
+      required: [order, flags]
+      properties:
+        order:
+          $ref: '#/components/schemas/PrizeOrder'
+        ownerName:
+          type: string
+          description: Absent when the account was deleted.
+        flags:
+          type: array
+          description: Suspicious activity of the owner. Empty for a closed order.
+          items:
+            $ref: '#/components/schemas/ActivityFlag'
+    AdminOrderList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminOrder'
+        nextCursor:
+          type: string
+    OrderStatus:
+      type: string
+      enum: [pending, shipped, pickupReady, collected, cancelled]
+    ShippingAddress:
+      type: object
+      required: [line1, city, state, zip]
+      properties:
+        line1:
+          type: string
+          minLength: 1
+          maxLength: 100
+        line2:
+          type: string
+          maxLength: 100
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+        state:
+          type: string
+          description: A US state or territory, by name or postal code in any case. Stored as the code.
+          minLength: 1
+          maxLength: 40
+        zip:
+          type: string
+          description: A ZIP or ZIP+4. Stored as 78701 or 78701-1234.
+          maxLength: 16
+          pattern: '^\s*[0-9]{5}([- ]?[0-9]{4}|-)?\s*$'
+          x-error-message: Enter a ZIP code like 78701
+    Redemption:
+      type: object
+      required: [id]
+      properties:
+        id:
+          type: string
+          format: uuid
+        shippingName:
+          type: string
+          maxLength: 80
+          description: Required with shippingAddress for a shipped prize.
+        shippingAddress:
+          $ref: '#/components/schemas/ShippingAddress'
+        prizeVariant:
+          $ref: '#/components/schemas/PrizeVariant'
+        expectedCostPoints:
+          type: integer
+          minimum: 1
+          maximum: 1000000
+          description: The cost that the user confirmed. Another current cost is refused with cost_changed.
+    PrizeOrder:
+      type: object
+      required: [id, userId, prizeId, prizeTitle, costPoints, status, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        prizeId:
+          type: string
+          format: uuid
+        prizeTitle:
+          type: string
+        prizePhotoUrl:
+          type: string
+        prizeVariant:
+          type: string
+        costPoints:
+          type: integer
+          description: The price paid.
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        shippingName:
+          type: string
+        shippingAddress:
+          $ref: '#/components/schemas/ShippingAddress'
+        trackingNumber:
+          type: string
+        pickupBrewery:
+          $ref: '#/components/schemas/PickupBrewery'
+        code:
+          type: string
+          description: The pickup code.
+        createdAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          description: 'When it was shipped, collected or cancelled.'
     Passport:
       type: object
       required: [stampCount, breweryCount, pointsBalance, stamps, badges]
@@ -826,6 +1206,150 @@ components:
           type: string
           format: date-time
           description: Absent while locked.
+    Fulfilment:
+      type: string
+      enum: [ship, pickup]
+    PrizeTitle:
+      type: string
+      minLength: 1
+      maxLength: 80
+    PrizeDescription:
+      type: string
+      maxLength: 500
+    PrizeCost:
+      type: integer
+      minimum: 1
+      maximum: 1000000
+    PrizeStock:
+      type: integer
+      minimum: 0
+      maximum: 1000000
+    PrizeVariant:
+      type: string
+      maxLength: 30
+    PrizeVariants:
+      type: array
+      description: Choices such as shirt sizes. They share the prize's stock.
+      maxItems: 20
+      x-error-message: List at most 20 options
+      items:
+        $ref: '#/components/schemas/PrizeVariant'
+    PickupBrewery:
+      type: object
+      required: [id, name, address, city, lat, lng, isFormerMember]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+        city:
+          type: string
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        isFormerMember:
+          type: boolean
+    Prize:
+      type: object
+      required: [id, title, description, costPoints, stock, fulfilment, variants, active]
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        costPoints:
+          type: integer
+        stock:
+          type: integer
+        fulfilment:
+          $ref: '#/components/schemas/Fulfilment'
+        pickupBreweryId:
+          type: string
+          format: uuid
+        pickupBrewery:
+          $ref: '#/components/schemas/PickupBrewery'
+        variants:
+          type: array
+          items:
+            type: string
+        photoUrl:
+          type: string
+        active:
+          type: boolean
+          description: False when archived.
+    PrizeList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Prize'
+    NewPrize:
+      type: object
+      required: [title, costPoints, stock, fulfilment]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a retry return the prize that the first attempt created.
+        title:
+          $ref: '#/components/schemas/PrizeTitle'
+        description:
+          $ref: '#/components/schemas/PrizeDescription'
+        costPoints:
+          $ref: '#/components/schemas/PrizeCost'
+        stock:
+          $ref: '#/components/schemas/PrizeStock'
+        fulfilment:
+          $ref: '#/components/schemas/Fulfilment'
+        pickupBreweryId:
+          type: string
+          format: uuid
+          description: Required for pickup and ignored for ship.
+        variants:
+          $ref: '#/components/schemas/PrizeVariants'
+        photoUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        active:
+          type: boolean
+          description: True when omitted.
+    PrizeChanges:
+      type: object
+      properties:
+        title:
+          $ref: '#/components/schemas/PrizeTitle'
+        description:
+          $ref: '#/components/schemas/PrizeDescription'
+        costPoints:
+          $ref: '#/components/schemas/PrizeCost'
+        stock:
+          $ref: '#/components/schemas/PrizeStock'
+        expectedStock:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+          description: |
+            The stock that the caller last read. Required with stock. When the two are equal, the
+            current stock stays. Otherwise a different current stock is refused with stock_changed.
+        fulfilment:
+          $ref: '#/components/schemas/Fulfilment'
+        pickupBreweryId:
+          type: string
+          format: uuid
+        variants:
+          $ref: '#/components/schemas/PrizeVariants'
+        photoUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        active:
+          type: boolean
     SavedBreweryList:
       type: object
       required: [items]

@@ -1,0 +1,33 @@
+-- name: ListPrizes :many
+SELECT * FROM prizes ORDER BY cost_points, title, id;
+
+-- name: ListRedeemablePrizes :many
+SELECT prizes.* FROM prizes LEFT JOIN breweries ON breweries.id = prizes.pickup_brewery_id
+WHERE prizes.active AND breweries.is_active IS NOT FALSE
+ORDER BY prizes.cost_points, prizes.title, prizes.id;
+
+-- name: ListPrizePhotos :many
+SELECT id, photo_media_id FROM prizes WHERE id = ANY(@ids::uuid[]);
+
+-- name: ListPickupBreweries :many
+SELECT id, name, address, city, lat, lng, is_active FROM breweries WHERE id = ANY(@ids::uuid[]);
+
+-- name: GetPrizeForUpdate :one
+SELECT * FROM prizes WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: CreatePrize :one
+-- The no-op update makes a repeated id return the existing row.
+INSERT INTO prizes (id, title, description, cost_points, stock, fulfilment, pickup_brewery_id, variants, photo_media_id, active)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+ON CONFLICT (id) DO UPDATE SET title = prizes.title
+RETURNING *;
+
+-- name: UpdatePrize :one
+UPDATE prizes
+SET title = $2, description = $3, cost_points = $4, stock = $5, fulfilment = $6,
+    pickup_brewery_id = $7, variants = $8, photo_media_id = $9, active = $10
+WHERE id = $1
+RETURNING *;
+
+-- name: AddPrizeStock :exec
+UPDATE prizes SET stock = stock + @delta::int WHERE id = @id;
