@@ -1,7 +1,13 @@
+import type { RecordedFix } from '../../lib/api/generated/endpoints';
+import { RequestStampReviewScreen } from '../../screens/stampReviews/RequestStampReviewScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type StampReviewRoutes = {
+  /** `capturedAt` is an ISO 8601 instant on the phone's clock. */
+  RequestStampReview: { breweryId: string; capturedAt: string; fix?: RecordedFix };
   AdminStampReviews: undefined;
 };
 
-export const stampReviewScreens: ScreenDefinitions<StampReviewRoutes> = {};
+export const stampReviewScreens: ScreenDefinitions<StampReviewRoutes> = {
+  RequestStampReview: { component: RequestStampReviewScreen, slidesUp: true },
+};
