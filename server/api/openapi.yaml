@@ -439,6 +439,22 @@ paths:
                 $ref: '#/components/schemas/Passport'
         default:
           $ref: '#/components/responses/Error'
+  /ledger:
+    get:
+      operationId: listLedgerEntries
+      summary: Every change to the caller's points, newest first.
+      tags: [ledger]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerPage'
+        default:
+          $ref: '#/components/responses/Error'
   /prizes:
     get:
       operationId: listPrizes
@@ -1299,6 +1315,39 @@ components:
           type: string
           format: date-time
           description: Absent while locked.
+    LedgerPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LedgerEntry'
+        nextCursor:
+          type: string
+    LedgerReason:
+      type: string
+      enum: [stamp, badge, referral, redeem, refund, adjust]
+    LedgerEntry:
+      type: object
+      required: [id, delta, reason, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        delta:
+          type: integer
+        reason:
+          $ref: '#/components/schemas/LedgerReason'
+        subjectName:
+          type: string
+          description: 'The name of the brewery, badge or prize.'
+        note:
+          type: string
+          description: The admin's reason for an adjustment.
+        createdAt:
+          type: string
+          format: date-time
     Fulfilment:
       type: string
       enum: [ship, pickup]

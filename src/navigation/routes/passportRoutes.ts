@@ -2,6 +2,7 @@ import type { ScreenDefinitions } from '../screenDefinition';
 
 export type PassportRoutes = {
   CheckIn: { breweryId: string };
+  CheckInResult: { checkInId: string };
   PointsActivity: undefined;
 };
 
