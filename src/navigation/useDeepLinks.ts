@@ -1,9 +1,15 @@
 import { CommonActions, getStateFromPath } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { createEmitter } from '../utils/emitter';
 import { navigationRef } from './appNavigation';
 
 const linkPrefix = 'brewerycheck://';
+
+const requestedPaths = createEmitter<string>();
+
+/** Opens a deep link path from inside the app. */
+export const openLinkPath = requestedPaths.emit;
 
 type LinkedScreens = Record<string, { path?: string }>;
 
@@ -36,7 +42,11 @@ export function useDeepLinks(activeScreens: LinkedScreens | undefined) {
       }
     }
     links.getInitialUrl().then(receiveUrl);
-    const subscriptions = [links.subscribeToUrls(receiveUrl), push.subscribeToTaps(setPendingPath)];
+    const subscriptions = [
+      links.subscribeToUrls(receiveUrl),
+      push.subscribeToTaps(setPendingPath),
+      requestedPaths.subscribe(setPendingPath),
+    ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [links, push]);
 

@@ -6,7 +6,6 @@ import { createDealResource } from './dealResource';
 import { createEventResource } from './eventResource';
 import { createLeaderboardResource } from './leaderboardResource';
 import { createMediaResource } from './mediaResource';
-import { createMemberImportResource } from './memberImportResource';
 import { createNotificationResource } from './notificationResource';
 import { createPassportResource } from './passportResource';
 import { createPrizeResource } from './prizeResource';
@@ -26,8 +25,7 @@ export function createResources(core: CoreRecords) {
     event: createEventResource(core),
     leaderboard: createLeaderboardResource(core),
     media: createMediaResource(),
-    memberImport: createMemberImportResource(core),
-    notification: createNotificationResource(core),
+    notification: createNotificationResource(),
     passport: createPassportResource(core),
     prize: createPrizeResource(core),
     stampReview: createStampReviewResource(core),

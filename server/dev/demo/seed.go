@@ -52,6 +52,7 @@ func SeedIfEmpty(ctx context.Context, application *app.App, clock *fakes.Clock, 
 		s.seedPrizes,
 		s.seedSupportRequests,
 		s.seedStampReviews,
+		s.markNotificationsRead,
 	}
 	for index, runStep := range steps {
 		if err := runStep(ctx); err != nil {
@@ -60,6 +61,12 @@ func SeedIfEmpty(ctx context.Context, application *app.App, clock *fakes.Clock, 
 		clock.Reset()
 	}
 	return nil
+}
+
+// markNotificationsRead keeps the seeded history from raising alerts at the first sign-in.
+func (s *seeder) markNotificationsRead(ctx context.Context) error {
+	_, err := s.app.DB.Pool.Exec(ctx, "UPDATE notifications SET read_at = created_at")
+	return err
 }
 
 // deriveID returns the same ID for a name on every seeding, and so the same artwork.

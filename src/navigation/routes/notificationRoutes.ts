@@ -1,3 +1,5 @@
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type NotificationRoutes = {
@@ -5,4 +7,7 @@ export type NotificationRoutes = {
   NotificationSettings: undefined;
 };
 
-export const notificationScreens: ScreenDefinitions<NotificationRoutes> = {};
+export const notificationScreens: ScreenDefinitions<NotificationRoutes> = {
+  Notifications: { component: NotificationsScreen },
+  NotificationSettings: { component: NotificationSettingsScreen },
+};

@@ -1,7 +1,0 @@
-import type { CoreRecords } from './coreRecords';
-import type { Handlers } from './handlerTypes';
-
-export function createMemberImportResource(_core: CoreRecords) {
-  const handlers: Handlers = {};
-  return { handlers };
-}

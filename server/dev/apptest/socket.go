@@ -1,0 +1,40 @@
+package apptest
+
+import (
+	"strings"
+	"time"
+
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/require"
+
+	"brewerycheck.org/server/api"
+)
+
+const socketReadTimeout = 20 * time.Second
+
+// Socket is a client's websocket.
+type Socket struct {
+	connection *websocket.Conn
+}
+
+// OpenSocket connects and sends the client's access token. The first message is still to be read.
+func (c *Client) OpenSocket() Socket {
+	t := c.environment.T
+	t.Helper()
+	connection, response, err := websocket.DefaultDialer.Dial(strings.Replace(c.environment.URL, "http", "ws", 1)+"/live", nil)
+	require.NoError(t, err)
+	response.Body.Close()
+	t.Cleanup(func() { connection.Close() })
+	require.NoError(t, connection.WriteJSON(JSON{"accessToken": c.AccessToken}))
+	return Socket{connection: connection}
+}
+
+// ReadMessage waits for the next message, or for the error that closes the socket.
+func (s Socket) ReadMessage() (api.LiveMessage, error) {
+	var message api.LiveMessage
+	if err := s.connection.SetReadDeadline(time.Now().Add(socketReadTimeout)); err != nil {
+		return message, err
+	}
+	err := s.connection.ReadJSON(&message)
+	return message, err
+}
