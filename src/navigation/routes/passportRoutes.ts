@@ -1,3 +1,6 @@
+import { CheckInResultScreen } from '../../screens/passport/CheckInResultScreen';
+import { CheckInScreen } from '../../screens/passport/CheckInScreen';
+import { PointsActivityScreen } from '../../screens/passport/PointsActivityScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type PassportRoutes = {
@@ -6,4 +9,8 @@ export type PassportRoutes = {
   PointsActivity: undefined;
 };
 
-export const passportScreens: ScreenDefinitions<PassportRoutes> = {};
+export const passportScreens: ScreenDefinitions<PassportRoutes> = {
+  CheckIn: { component: CheckInScreen, slidesUp: true },
+  CheckInResult: { component: CheckInResultScreen, slidesUp: true },
+  PointsActivity: { component: PointsActivityScreen },
+};
