@@ -1,0 +1,111 @@
+import { Controller, useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { constraints } from '../../lib/api/generated/constraints';
+import { findFieldError } from '../../utils/formRules';
+import { Column, Row } from '../common/Layout';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { BreweryField } from '../form/BreweryField';
+import { FieldFrame } from '../form/FieldFrame';
+import { FormTextField } from '../form/FormTextField';
+import { inputPresets } from '../form/inputPresets';
+import { PhotoUploadField } from '../form/PhotoUploadField';
+import { parseVariants, type PrizeFormValues } from './prizeFormValues';
+
+interface PrizeFieldsProps {
+  form: UseFormReturn<PrizeFormValues>;
+  onUploadingChange(isUploading: boolean): void;
+}
+
+function findVariantError(text: string) {
+  return parseVariants(text)
+    .map(variant => findFieldError(variant, constraints.PrizeVariant))
+    .find(Boolean);
+}
+
+export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
+  const { t } = useTranslation(['rewards', 'common']);
+  const fulfilment = useController({ control: form.control, name: 'fulfilment' }).field;
+  const photo = useController({ control: form.control, name: 'photoUrl' });
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="title"
+        label={t('prizeForm.title')}
+        constraints={constraints.PrizeTitle}
+        nextField="costPoints"
+      />
+      <Row gap="md" align="flex-start">
+        <Column fill>
+          <FormTextField
+            form={form}
+            name="costPoints"
+            label={t('prizeForm.cost')}
+            constraints={constraints.PrizeCost}
+            nextField="stock"
+            {...inputPresets.integer}
+          />
+        </Column>
+        <Column fill>
+          <FormTextField
+            form={form}
+            name="stock"
+            label={t('prizeForm.stock')}
+            constraints={constraints.PrizeStock}
+            {...inputPresets.integer}
+          />
+        </Column>
+      </Row>
+      <FieldFrame label={t('prizeForm.fulfilment')}>
+        <SegmentedControl
+          options={[
+            { value: 'ship', label: t('prizeForm.ship') },
+            { value: 'pickup', label: t('prizeForm.pickup') },
+          ]}
+          value={fulfilment.value}
+          onChange={fulfilment.onChange}
+        />
+      </FieldFrame>
+      {fulfilment.value === 'pickup' && (
+        <Controller
+          control={form.control}
+          name="pickupBreweryId"
+          rules={{ required: t('common:validation.required') }}
+          render={({ field, fieldState }) => (
+            <BreweryField
+              label={t('prizeForm.brewery')}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={breweryId => field.onChange(breweryId)}
+            />
+          )}
+        />
+      )}
+      <FormTextField
+        form={form}
+        name="variants"
+        label={t('prizeForm.variants')}
+        hint={t('prizeForm.variantsHint')}
+        isOptional
+        findError={findVariantError}
+        autoCorrect={false}
+        nextField="description"
+      />
+      <FormTextField
+        form={form}
+        name="description"
+        label={t('prizeForm.description')}
+        isOptional
+        multiline
+        constraints={constraints.PrizeDescription}
+      />
+      <PhotoUploadField
+        label={t('common:photo.label')}
+        value={photo.field.value}
+        error={photo.fieldState.error?.message}
+        onChange={photo.field.onChange}
+        onUploadingChange={onUploadingChange}
+      />
+    </>
+  );
+}
