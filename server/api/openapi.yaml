@@ -239,6 +239,315 @@ paths:
           description: Deleted.
         default:
           $ref: '#/components/responses/Error'
+  /confirm/lookup:
+    post:
+      operationId: lookUpCode
+      summary: Checks a code without consuming it. It is a POST so that codes stay out of URLs.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeLookup'
+      responses:
+        '200':
+          description: A code that the caller can confirm.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CodeDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /confirm:
+    post:
+      operationId: confirmCode
+      summary: Consumes a deal or pickup code of the caller's brewery. Idempotent by caller and id.
+      tags: [confirmations]
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeConfirmation'
+      responses:
+        '200':
+          description: What was confirmed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CodeDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/confirmations:
+    get:
+      operationId: listTodaysConfirmations
+      summary: Confirmed at the caller's brewery since its midnight, newest first.
+      tags: [confirmations]
+      x-roles: [staff]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CounterEntryPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/pickups:
+    get:
+      operationId: listWaitingPickups
+      summary: The orders that are ready for pickup at the caller's brewery, oldest first.
+      tags: [confirmations, orders]
+      x-roles: [staff]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CounterEntryPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /deals:
+    get:
+      operationId: listDeals
+      x-offline: true
+      summary: The running deals of active members, ending soonest first.
+      tags: [deals, dealUses, breweries]
+      responses:
+        '200':
+          description: Every active deal.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ActiveDeal'
+        default:
+          $ref: '#/components/responses/Error'
+  /deals/{id}/use:
+    post:
+      operationId: issueDealCode
+      summary: Returns the caller's live code for the deal, or issues one that lasts 10 minutes.
+      tags: [dealUses]
+      x-rate-limit: 100
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          description: The live code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealUse'
+        default:
+          $ref: '#/components/responses/Error'
+  /deal-uses/{id}:
+    get:
+      operationId: getDealUse
+      summary: One of the caller's own codes.
+      tags: [dealUses]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          description: The code and its status.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealUse'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/deals:
+    get:
+      operationId: listAdminDeals
+      summary: Every deal, archived ones included, ending latest first.
+      tags: [deals]
+      x-roles: [admin]
+      responses:
+        '200':
+          description: The deals.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Deal'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createDeal
+      summary: The users who saved the brewery are notified once, when the deal starts.
+      tags: [deals, adminSummary]
+      x-roles: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealInput'
+      responses:
+        '201':
+          description: The deal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/deals/{id}:
+    put:
+      operationId: updateDeal
+      tags: [deals, adminSummary]
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealInput'
+      responses:
+        '200':
+          description: The deal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: setDealArchived
+      summary: Archives or restores. A live code of an archived deal stays valid until it expires.
+      tags: [deals, adminSummary]
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArchivedState'
+      responses:
+        '200':
+          description: The deal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+        default:
+          $ref: '#/components/responses/Error'
+  /events:
+    get:
+      operationId: listEvents
+      x-offline: true
+      summary: The events that have not ended, by start time. A former member's events are left out.
+      tags: [events, breweries]
+      responses:
+        '200':
+          description: Every upcoming event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventList'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/events:
+    get:
+      operationId: listAdminEvents
+      summary: Every event, archived ones included. Upcoming events come first.
+      tags: [events]
+      x-roles: [admin]
+      responses:
+        '200':
+          description: The events.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventList'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createEvent
+      summary: The users who saved the host brewery are notified once.
+      tags: [events, adminSummary]
+      x-roles: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInput'
+      responses:
+        '201':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/events/{id}:
+    put:
+      operationId: updateEvent
+      summary: Replaces every field, except that an omitted photoUrl keeps the photo.
+      tags: [events, adminSummary]
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInput'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: setEventArchived
+      summary: Archives or restores.
+      tags: [events, adminSummary]
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArchivedState'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Error'
   /leaderboard:
     get:
       operationId: getLeaderboard
@@ -818,6 +1127,14 @@ components:
           type: string
           format: date-time
           description: With already_checked_in.
+        usedAt:
+          type: string
+          format: date-time
+          description: With code_already_used.
+        codeBreweryId:
+          type: string
+          format: uuid
+          description: With code_wrong_brewery.
         currentStock:
           type: integer
           description: With stock_changed.
@@ -844,6 +1161,13 @@ components:
         - low_accuracy
         - check_in_expired
         - brewery_unavailable
+        - code_unknown
+        - code_expired
+        - code_already_used
+        - code_cancelled
+        - code_wrong_brewery
+        - deal_unavailable
+        - deal_limit_reached
         - unsupported_image
         - image_too_large
         - media_unavailable
@@ -1189,6 +1513,306 @@ components:
       properties:
         photoUrl:
           $ref: '#/components/schemas/MediaUrl'
+    TypedCode:
+      type: string
+      description: In any case, with or without spaces and hyphens.
+      minLength: 1
+      maxLength: 40
+    CodeKind:
+      type: string
+      enum: [deal, prize]
+    CodeLookup:
+      type: object
+      required: [code]
+      properties:
+        code:
+          $ref: '#/components/schemas/TypedCode'
+    CodeConfirmation:
+      type: object
+      required: [code]
+      properties:
+        code:
+          $ref: '#/components/schemas/TypedCode'
+        id:
+          type: string
+          format: uuid
+    CodeDetails:
+      type: object
+      required: [kind, code, title, visitorName, serverTime]
+      properties:
+        kind:
+          $ref: '#/components/schemas/CodeKind'
+        code:
+          type: string
+        title:
+          type: string
+        visitorName:
+          type: string
+          description: The display name.
+        terms:
+          type: string
+        prizeVariant:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+          description: A pickup code does not expire.
+        confirmedAt:
+          type: string
+          format: date-time
+        serverTime:
+          type: string
+          format: date-time
+    CounterEntry:
+      type: object
+      description: It omits the code, which only the visitor can present.
+      required: [id, kind, title, visitorName, occurredAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/CodeKind'
+        title:
+          type: string
+        prizeVariant:
+          type: string
+        visitorName:
+          type: string
+          description: Empty for a deleted account.
+        occurredAt:
+          type: string
+          format: date-time
+          description: When it was confirmed or ordered.
+    CounterEntryPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CounterEntry'
+        nextCursor:
+          type: string
+    ArchivedState:
+      type: object
+      required: [archived]
+      additionalProperties: false
+      properties:
+        archived:
+          type: boolean
+    DealInput:
+      type: object
+      required: [breweryId, title, startsAt, endsAt, perUserLimit]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a retried creation idempotent. An update ignores it.
+        breweryId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        terms:
+          type: string
+          maxLength: 500
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        perUserLimit:
+          type: integer
+          minimum: 1
+          maximum: 1000
+    Deal:
+      type: object
+      required: [id, breweryId, breweryName, title, terms, startsAt, endsAt, timeZone, perUserLimit, archived, confirmedUseCount]
+      properties:
+        id:
+          type: string
+          format: uuid
+        breweryId:
+          type: string
+          format: uuid
+        breweryName:
+          type: string
+        title:
+          type: string
+        terms:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        timeZone:
+          $ref: '#/components/schemas/TimeZone'
+        perUserLimit:
+          type: integer
+        archived:
+          type: boolean
+        confirmedUseCount:
+          type: integer
+          description: By all users.
+    ActiveDeal:
+      type: object
+      required: [id, breweryId, title, terms, startsAt, endsAt, perUserLimit, usesLeft]
+      properties:
+        id:
+          type: string
+          format: uuid
+        breweryId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        terms:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        perUserLimit:
+          type: integer
+        usesLeft:
+          type: integer
+          description: perUserLimit minus the caller's confirmed uses. liveUse holds one of them.
+        liveUse:
+          $ref: '#/components/schemas/DealUse'
+    DealUse:
+      type: object
+      required: [id, dealId, userId, code, issuedAt, expiresAt, status, serverTime]
+      properties:
+        id:
+          type: string
+          format: uuid
+        dealId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        code:
+          type: string
+        issuedAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        status:
+          type: string
+          enum: [issued, confirmed, expired]
+        confirmedAt:
+          type: string
+          format: date-time
+        confirmedBy:
+          type: string
+          format: uuid
+        serverTime:
+          type: string
+          format: date-time
+          description: The time of this response. The countdown starts from it.
+    EventKind:
+      type: string
+      enum: [festival, brewery]
+    EventInput:
+      type: object
+      description: region and timeZone default to those of the position.
+      required: [title, kind, venue, lat, lng, startsAt, endsAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a retried creation idempotent. An update ignores it.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description:
+          type: string
+          maxLength: 2000
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        breweryId:
+          type: string
+          format: uuid
+        venue:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        region:
+          $ref: '#/components/schemas/Region'
+        timeZone:
+          $ref: '#/components/schemas/TimeZone'
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        ticketUrl:
+          $ref: '#/components/schemas/WebUrl'
+        photoUrl:
+          $ref: '#/components/schemas/MediaUrl'
+    Event:
+      type: object
+      required: [id, title, description, kind, venue, lat, lng, region, timeZone, startsAt, endsAt, archived]
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        breweryId:
+          type: string
+          format: uuid
+        venue:
+          type: string
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        region:
+          $ref: '#/components/schemas/Region'
+        timeZone:
+          $ref: '#/components/schemas/TimeZone'
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        ticketUrl:
+          type: string
+        photoUrl:
+          type: string
+        archived:
+          type: boolean
+    EventList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
     LeaderboardPeriod:
       type: string
       enum: [month, all]

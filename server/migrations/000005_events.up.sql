@@ -16,6 +16,8 @@ CREATE TABLE events (
     ticket_url text CHECK (ticket_url ~* '^https?://' AND char_length(ticket_url) <= 500),
     photo_media_id uuid REFERENCES media,
     archived boolean NOT NULL DEFAULT false,
-    CHECK (ends_at > starts_at)
+    -- When the users who saved the host brewery were notified.
+    announced_at timestamptz,
+    CONSTRAINT events_period_check CHECK (ends_at > starts_at)
 );
 CREATE INDEX events_ends_at_index ON events (ends_at) WHERE NOT archived;

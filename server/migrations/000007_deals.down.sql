@@ -1,1 +1,2 @@
+DROP VIEW deal_summaries;
 DROP TABLE deal_uses, deals;

@@ -9,7 +9,7 @@ CREATE TABLE deals (
     archived boolean NOT NULL DEFAULT false,
     -- When the users who saved the brewery were notified; a scheduled deal waits for starts_at.
     announced_at timestamptz,
-    CHECK (ends_at > starts_at)
+    CONSTRAINT deals_period_check CHECK (ends_at > starts_at)
 );
 CREATE INDEX deals_ends_at_index ON deals (ends_at) WHERE NOT archived;
 CREATE INDEX deals_brewery_index ON deals (brewery_id);
@@ -31,3 +31,9 @@ CREATE TABLE deal_uses (
 );
 CREATE INDEX deal_uses_user_index ON deal_uses (user_id, deal_id);
 CREATE INDEX deal_uses_confirmed_index ON deal_uses (deal_id, confirmed_at) WHERE confirmed_at IS NOT NULL;
+
+-- A deal as an admin sees it.
+CREATE VIEW deal_summaries AS
+    SELECT deals.*, breweries.name AS brewery_name, breweries.time_zone,
+        (SELECT count(*) FROM deal_uses WHERE deal_id = deals.id AND confirmed_at IS NOT NULL)::integer AS confirmed_use_count
+    FROM deals JOIN breweries ON breweries.id = deals.brewery_id;

@@ -1,5 +1,9 @@
 package worker
 
+import "time"
+
 func (w *Worker) listDealTasks() []task {
-	return nil
+	return []task{
+		newPeriodicTask("deal:announce", time.Minute, w.Deals.AnnounceStartedDeals),
+	}
 }
