@@ -10,14 +10,20 @@ interface IconProps {
   size?: number;
   color?: ColorName;
   strokeWidth?: number;
+  isFilled?: boolean;
 }
 
 /** A decorative Lucide icon in a theme color. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', strokeWidth }: IconProps) {
+export function Icon({ icon: Glyph, size = 20, color = 'text', strokeWidth, isFilled }: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        strokeWidth={strokeWidth}
+      />
     </View>
   );
 }

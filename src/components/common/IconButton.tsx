@@ -11,6 +11,7 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   color?: ColorName;
+  isFilled?: boolean;
   background?: ColorName | 'none';
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -21,6 +22,7 @@ export function IconButton({
   label,
   onPress,
   color = 'text',
+  isFilled,
   background = 'surface',
   style,
   testID,
@@ -37,7 +39,7 @@ export function IconButton({
       ]}
       testID={testID}
     >
-      <Icon icon={icon} color={color} size={21} />
+      <Icon icon={icon} color={color} size={21} isFilled={isFilled} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -16,6 +16,7 @@ interface ListQuery extends QueryState<unknown> {
 }
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>;
   query: ListQuery;
   items: readonly Item[] | undefined;
   renderItem(item: Item, index: number): ReactElement;

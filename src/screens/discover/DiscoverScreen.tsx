@@ -1,12 +1,43 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/common/Layout';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { Skeleton } from '../../components/common/Skeleton';
+import { BreweryList } from '../../components/discover/BreweryList';
+import { BreweryMap } from '../../components/discover/BreweryMap';
+import { DiscoverActions, type ViewName } from '../../components/discover/DiscoverActions';
+import { SearchControls } from '../../components/discover/SearchControls';
+import { useBrewerySearch, type SearchCriteria } from '../../components/discover/useBrewerySearch';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { useListBreweriesQuery } from '../../lib/api/generated/endpoints';
+
+const emptyCriteria: SearchCriteria = { text: '', filters: [] };
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
+  const query = useListBreweriesQuery();
+  const origin = useSearchOrigin();
+  const [view, setView] = useState<ViewName>('list');
+  const [criteria, setCriteria] = useState(emptyCriteria);
+  const results = {
+    ...useBrewerySearch(criteria, origin.position),
+    criteria,
+    origin,
+    onClearCriteria: () => setCriteria(emptyCriteria),
+  };
+  // The list also shows the loading, error and empty states of the map.
+  const showsMap = view === 'map' && Boolean(query.data?.items.length);
+
   return (
-    <ScreenFrame title={t('tabs.Discover')} leading="none">
-      <Skeleton />
+    <ScreenFrame
+      title={t('tabs.Discover')}
+      leading="none"
+      layout="fixed"
+      actions={<DiscoverActions view={view} onViewChange={setView} />}
+    >
+      <Column fill gap="sm">
+        <SearchControls criteria={criteria} origin={origin} onChange={setCriteria} />
+        {showsMap ? <BreweryMap {...results} /> : <BreweryList query={query} {...results} />}
+      </Column>
     </ScreenFrame>
   );
 }

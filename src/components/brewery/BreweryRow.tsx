@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import type { Brewery } from '../../lib/api/generated/endpoints';
+import { useAppNavigation } from '../../navigation/appNavigation';
+import { formatDistance } from '../../utils/distance';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Layout';
+import { Surface } from '../common/Surface';
+import { BrewerySummary } from './BrewerySummary';
+
+interface BreweryRowProps {
+  brewery: Brewery;
+  distanceMeters?: number;
+}
+
+/** Opens Brewery Detail. */
+export const BreweryRow = memo(({ brewery, distanceMeters }: BreweryRowProps) => {
+  const navigation = useAppNavigation();
+  return (
+    <Surface
+      padding="md"
+      testID="discover-brewery-row"
+      onPress={() => navigation.navigate('BreweryDetail', { breweryId: brewery.id })}
+    >
+      <Row gap="md">
+        <IconTile id={brewery.id} photoUrl={brewery.photoUrl} />
+        <BrewerySummary
+          brewery={brewery}
+          distanceText={distanceMeters === undefined ? undefined : formatDistance(distanceMeters)}
+        />
+      </Row>
+    </Surface>
+  );
+});

@@ -1,0 +1,39 @@
+import TagIcon from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { useDealBreweryIds } from '../../hooks/useBreweryIds';
+import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
+import type { Brewery } from '../../lib/api/generated/endpoints';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Column, Row } from '../common/Layout';
+import { Tag } from '../common/Tag';
+import { OpenStatusText } from './OpenStatusText';
+import { StampedMark } from './StampedMark';
+
+interface BrewerySummaryProps {
+  brewery: Brewery;
+  /** Follows the city. */
+  distanceText?: string;
+}
+
+/** The text and marks of a brewery's list row. */
+export function BrewerySummary({ brewery, distanceText }: BrewerySummaryProps) {
+  const { t } = useTranslation('brewery');
+  const isStamped = useStampsByBreweryId().has(brewery.id);
+  const hasDeal = useDealBreweryIds().has(brewery.id);
+  return (
+    <Row fill>
+      <Column fill gap="xxs">
+        <AppText variant="bodyStrong">{brewery.name}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {joinDetails(brewery.city, distanceText)}
+        </AppText>
+        <Row gap="xs" wrap>
+          <OpenStatusText brewery={brewery} />
+          {hasDeal && <Tag label={t('deal')} icon={TagIcon} />}
+        </Row>
+      </Column>
+      {isStamped && <StampedMark />}
+    </Row>
+  );
+}
