@@ -11,6 +11,7 @@ import { checkInQueueSlice } from './checkInQueueSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
+import { trailEditsSlice } from './trailEditsSlice';
 
 interface ThunkDependencies {
   services: DeviceServices;
@@ -23,6 +24,7 @@ const rootReducer = combineSlices(
   connectivitySlice,
   preferencesSlice,
   sessionSlice,
+  trailEditsSlice,
 );
 
 export function createAppStore(services: DeviceServices) {
