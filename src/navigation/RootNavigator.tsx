@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { useEventReminderSync } from '../components/events/useEventReminderSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePreference } from '../hooks/usePreference';
 import { subscribeToOfflineQueries } from '../offline/queryCache';
@@ -74,6 +75,7 @@ function SessionTasks() {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(subscribeToOfflineQueries()), [dispatch]);
   useCheckInQueueSync();
+  useEventReminderSync();
   useLiveUpdates();
   return null;
 }
