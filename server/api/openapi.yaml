@@ -78,6 +78,269 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Error'
+  /admin/badges:
+    get:
+      operationId: listAdminBadges
+      summary: Every badge by threshold, with archived ones.
+      x-roles: [admin]
+      tags: [badges]
+      responses:
+        '200':
+          description: The badges.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Badge'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createBadge
+      summary: A repeated id updates that badge.
+      x-roles: [admin]
+      tags: [badges, passport, adminSummary]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBadge'
+      responses:
+        '201':
+          description: The badge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Badge'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/badges/{id}:
+    patch:
+      operationId: updateBadge
+      summary: Takes no badge and no points from a user who has earned it.
+      x-roles: [admin]
+      tags: [badges, passport, adminSummary]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BadgeChanges'
+      responses:
+        '200':
+          description: The badge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Badge'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/breweries:
+    get:
+      operationId: listAdminBreweries
+      summary: Every brewery by name, with archived ones and former members.
+      x-roles: [admin]
+      tags: [breweries]
+      responses:
+        '200':
+          description: The breweries.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Brewery'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createBrewery
+      summary: The region and time zone default from the pin. A repeated id updates that brewery.
+      x-roles: [admin]
+      tags: [breweries, passport, adminSummary]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBrewery'
+      responses:
+        '201':
+          description: The brewery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Brewery'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/breweries/{id}:
+    patch:
+      operationId: updateBrewery
+      summary: A moved pin is kept by later imports. A default region or time zone follows the pin.
+      x-roles: [admin]
+      tags: [breweries, passport, trails, featuredTrails, deals, events, prizes, adminSummary]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BreweryChanges'
+      responses:
+        '200':
+          description: The brewery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Brewery'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/summary:
+    get:
+      operationId: getAdminSummary
+      summary: The work that is waiting, and what visitors can see.
+      x-roles: [admin]
+      tags: [adminSummary, orders, support, events, deals, prizes, featuredTrails, breweries]
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSummary'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/visit-statistics:
+    get:
+      operationId: getVisitStatistics
+      summary: Counts check-ins by capture time, with those that users deleted from their history.
+      x-roles: [admin]
+      tags: [checkIns, breweries]
+      responses:
+        '200':
+          description: The statistics.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitStatistics'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/users:
+    get:
+      operationId: searchUsers
+      summary: Newest first. search matches any part of a display name or an email, in any case.
+      x-roles: [admin]
+      tags: [adminUsers]
+      parameters:
+        - {name: search, in: query, schema: {type: string, maxLength: 254}}
+        - {name: role, in: query, schema: {$ref: '#/components/schemas/Role'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/User'
+                  nextCursor:
+                    type: string
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/users/{id}:
+    get:
+      operationId: getUserRecord
+      x-roles: [admin]
+      tags: [adminUsers]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          description: The user with their stamps.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserRecord'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateUser
+      summary: Applies to the next request of that user. The last admin cannot be demoted.
+      x-roles: [admin]
+      tags: [adminUsers, me, leaderboard]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserChanges'
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/users/{id}/ledger:
+    get:
+      operationId: listUserLedgerEntries
+      x-roles: [admin]
+      tags: [adminUsers]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/users/{id}/adjustments:
+    post:
+      operationId: adjustPoints
+      summary: Idempotent by the body's id. It changes the balance and no rank.
+      x-roles: [admin]
+      tags: [adminUsers, me, passport, ledger]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PointsAdjustment'
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
   /auth/register:
     post:
       operationId: register
@@ -161,6 +424,79 @@ paths:
                 $ref: '#/components/schemas/BreweryDirectory'
         '304':
           description: The directory still has the ETag in If-None-Match.
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/breweries/{id}/staff-code:
+    get:
+      operationId: getStaffCode
+      x-roles: [admin]
+      tags: [staffCodes, adminUsers]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          description: The code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffCode'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: replaceStaffCode
+      summary: Issues a code. The previous one stops working, and current staff keep their role.
+      x-roles: [admin]
+      tags: [staffCodes]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          description: The new code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffCode'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/join:
+    post:
+      operationId: joinStaff
+      summary: Makes the caller staff of the code's brewery. An admin is refused, and wrong codes are rate limited.
+      tags: [me, staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffJoinRequest'
+      responses:
+        '200':
+          description: The caller.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/brewery:
+    patch:
+      operationId: updateStaffBrewery
+      summary: Edits the caller's own brewery.
+      x-roles: [staff]
+      tags: [breweries]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffBreweryChanges'
+      responses:
+        '200':
+          description: The brewery.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Brewery'
         default:
           $ref: '#/components/responses/Error'
   /checkins:
@@ -1304,6 +1640,8 @@ components:
         - unknown_email
         - email_taken
         - invalid_refresh_token
+        - unknown_staff_code
+        - already_admin
         - distance_exceeded
         - already_checked_in
         - low_accuracy
@@ -1361,6 +1699,254 @@ components:
           $ref: '#/components/schemas/MediaUrl'
         showOnLeaderboard:
           type: boolean
+    BadgeName:
+      type: string
+      minLength: 1
+      maxLength: 40
+    BadgeDescription:
+      type: string
+      maxLength: 280
+    BadgeThreshold:
+      type: integer
+      minimum: 1
+      maximum: 9999
+    NewBadge:
+      type: object
+      required: [name, threshold]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/BadgeName'
+        description:
+          $ref: '#/components/schemas/BadgeDescription'
+        threshold:
+          $ref: '#/components/schemas/BadgeThreshold'
+        iconUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        archived:
+          type: boolean
+    BadgeChanges:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        name:
+          $ref: '#/components/schemas/BadgeName'
+        description:
+          $ref: '#/components/schemas/BadgeDescription'
+        threshold:
+          $ref: '#/components/schemas/BadgeThreshold'
+        iconUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        archived:
+          type: boolean
+    BreweryName:
+      type: string
+      minLength: 1
+      maxLength: 120
+    BreweryAddress:
+      type: string
+      maxLength: 200
+    BreweryCity:
+      type: string
+      minLength: 1
+      maxLength: 80
+    BreweryZip:
+      type: string
+      maxLength: 5
+      pattern: '^([0-9]{5})?$'
+      x-error-message: Enter a 5-digit ZIP code
+    BreweryDescription:
+      type: string
+      maxLength: 2000
+    BreweryPhone:
+      type: string
+      maxLength: 40
+    NewBrewery:
+      type: object
+      required: [name, city, lat, lng]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/BreweryName'
+        address:
+          $ref: '#/components/schemas/BreweryAddress'
+        city:
+          $ref: '#/components/schemas/BreweryCity'
+        zip:
+          $ref: '#/components/schemas/BreweryZip'
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        region:
+          $ref: '#/components/schemas/Region'
+        timeZone:
+          $ref: '#/components/schemas/TimeZone'
+        hours:
+          $ref: '#/components/schemas/WeeklyHours'
+        description:
+          $ref: '#/components/schemas/BreweryDescription'
+        phone:
+          $ref: '#/components/schemas/BreweryPhone'
+        websiteUrl:
+          $ref: '#/components/schemas/WebUrl'
+        photoUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        isMember:
+          type: boolean
+        archived:
+          type: boolean
+    BreweryChanges:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        name:
+          $ref: '#/components/schemas/BreweryName'
+        address:
+          $ref: '#/components/schemas/BreweryAddress'
+        city:
+          $ref: '#/components/schemas/BreweryCity'
+        zip:
+          $ref: '#/components/schemas/BreweryZip'
+        lat:
+          $ref: '#/components/schemas/Latitude'
+        lng:
+          $ref: '#/components/schemas/Longitude'
+        region:
+          $ref: '#/components/schemas/Region'
+        timeZone:
+          $ref: '#/components/schemas/TimeZone'
+        hours:
+          $ref: '#/components/schemas/WeeklyHours'
+        description:
+          $ref: '#/components/schemas/BreweryDescription'
+        phone:
+          $ref: '#/components/schemas/BreweryPhone'
+        websiteUrl:
+          $ref: '#/components/schemas/WebUrl'
+        photoUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        isMember:
+          type: boolean
+        archived:
+          type: boolean
+    AdminSummary:
+      type: object
+      required: [pendingOrderCount, openRequestCount, pendingReviewCount, breweryCount, eventCount, dealCount, prizeCount, badgeCount, featuredTrailCount]
+      properties:
+        pendingOrderCount:
+          type: integer
+        openRequestCount:
+          type: integer
+        pendingReviewCount:
+          type: integer
+        breweryCount:
+          type: integer
+          description: Active members.
+        eventCount:
+          type: integer
+          description: Neither archived nor ended.
+        dealCount:
+          type: integer
+          description: Neither archived nor ended.
+        prizeCount:
+          type: integer
+        badgeCount:
+          type: integer
+        featuredTrailCount:
+          type: integer
+          description: Published.
+    VisitStatistics:
+      type: object
+      required: [weeks, rankingDayCount, mostVisited, leastVisited]
+      properties:
+        weeks:
+          type: array
+          description: Oldest first, ending with the current week. A week starts on Monday in Central time.
+          items:
+            $ref: '#/components/schemas/WeeklyCheckInCount'
+        rankingDayCount:
+          type: integer
+          description: The past days that mostVisited and leastVisited cover.
+        mostVisited:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreweryCheckInCount'
+        leastVisited:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreweryCheckInCount'
+    WeeklyCheckInCount:
+      type: object
+      required: [startsAt, checkInCount]
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        checkInCount:
+          type: integer
+    BreweryCheckInCount:
+      type: object
+      required: [id, name, city, checkInCount]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        city:
+          type: string
+        checkInCount:
+          type: integer
+    UserRecord:
+      type: object
+      required: [user, isExcludedFromLeaderboard, stamps]
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        isExcludedFromLeaderboard:
+          type: boolean
+        stamps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stamp'
+    UserChanges:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        staffBreweryId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Required for a new staff member and ignored for other roles.
+        isExcludedFromLeaderboard:
+          type: boolean
+        shouldResetDisplayName:
+          type: boolean
+        shouldResetAvatar:
+          type: boolean
+    PointsAdjustment:
+      type: object
+      required: [id, delta, note]
+      properties:
+        id:
+          type: string
+          format: uuid
+        delta:
+          type: integer
+          minimum: -100000
+          maximum: 100000
+        note:
+          type: string
+          minLength: 1
+          maxLength: 200
+          description: The reason. The user sees it.
     Email:
       type: string
       maxLength: 254
@@ -1574,6 +2160,34 @@ components:
       type: string
       pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$'
       x-error-message: Enter a time from 00:00 to 23:59
+    StaffCode:
+      type: object
+      required: [staffCount]
+      properties:
+        code:
+          type: string
+          description: Absent until an admin issues one.
+        staffCount:
+          type: integer
+    StaffJoinRequest:
+      type: object
+      required: [code]
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+    StaffBreweryChanges:
+      type: object
+      description: An omitted field keeps its value.
+      additionalProperties: false
+      properties:
+        hours:
+          $ref: '#/components/schemas/WeeklyHours'
+        description:
+          $ref: '#/components/schemas/BreweryDescription'
+        photoUrl:
+          $ref: '#/components/schemas/MediaUrl'
     CheckInNote:
       type: string
       maxLength: 280
