@@ -10,11 +10,17 @@ export interface Locality extends Position {
   city?: string;
 }
 
+interface CityEntry {
+  locality: Locality;
+  searchText: string;
+  zipCount: number;
+}
+
 interface LocalityIndex {
   /** In numeric order. */
   zips: Locality[];
   /** Ordered by the number of ZIP codes, which approximates size. */
-  cities: { locality: Locality; searchText: string; zipCount: number }[];
+  cities: CityEntry[];
 }
 
 export const zipLength = 5;
@@ -72,7 +78,23 @@ export function findZip(zip: string): Locality | undefined {
   return getIndex().zips.find(({ name }) => name === zip);
 }
 
-function searchCities(text: string): Locality[] {
+/** Adds the cities of `addresses` that the table lacks, because they have no post office. */
+export function listCityEntries(addresses: (Position & { city: string })[]): CityEntry[] {
+  const entriesByText = new Map(getIndex().cities.map(entry => [entry.searchText, entry]));
+  for (const { city, lat, lng } of addresses) {
+    const searchText = normalizeForSearch(city);
+    if (searchText && !entriesByText.has(searchText)) {
+      entriesByText.set(searchText, {
+        locality: { name: city, lat, lng },
+        searchText,
+        zipCount: 0,
+      });
+    }
+  }
+  return [...entriesByText.values()];
+}
+
+function searchCities(text: string, cities: CityEntry[]): Locality[] {
   const cityText = text
     .split(',')[0]
     .trim()
@@ -84,7 +106,6 @@ function searchCities(text: string): Locality[] {
     return [];
   }
 
-  const { cities } = getIndex();
   const rankedCities = new Set([
     ...cities.filter(city => spellings.includes(city.searchText)),
     ...cities.filter(city => spellings.some(spelling => city.searchText.startsWith(spelling))),
@@ -94,11 +115,11 @@ function searchCities(text: string): Locality[] {
 }
 
 /** Returns the best matches first. Blank text gives the largest cities. */
-export function suggestLocalities(text: string): Locality[] {
+export function suggestLocalities(text: string, cities = getIndex().cities): Locality[] {
   const zipPrefix = extractZipPrefix(text);
   const matches = zipPrefix
     ? getIndex().zips.filter(({ name }) => name.startsWith(zipPrefix))
-    : searchCities(text);
+    : searchCities(text, cities);
   return matches.slice(0, maxSuggestionCount);
 }
 

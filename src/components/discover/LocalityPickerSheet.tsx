@@ -1,10 +1,16 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { extractZipPrefix, suggestLocalities, type Locality } from '../../utils/localities';
+import { useBreweriesById } from '../../hooks/useBreweriesById';
+import {
+  extractZipPrefix,
+  listCityEntries,
+  suggestLocalities,
+  type Locality,
+} from '../../utils/localities';
 import { Banner } from '../common/Banner';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -31,7 +37,9 @@ export function LocalityPickerSheet(props: LocalityPickerSheetProps) {
 function LocalitySearch({ deviceOption, onSelect, onClose }: LocalityPickerSheetProps) {
   const { t } = useTranslation('discover');
   const [text, setText] = useState('');
-  const suggestions = suggestLocalities(text);
+  const breweriesById = useBreweriesById();
+  const cities = useMemo(() => listCityEntries([...breweriesById.values()]), [breweriesById]);
+  const suggestions = suggestLocalities(text, cities);
   const zip = extractZipPrefix(text);
 
   function selectLocality(locality: Locality) {

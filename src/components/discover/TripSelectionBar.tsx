@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { maxStopCount } from '../../utils/trailStops';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 import { SectionHeading } from '../common/SectionHeading';
-
-const maxStopCount = 50;
 
 interface TripSelectionBarProps {
   stopIds: string[];

@@ -17,6 +17,9 @@ import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Skeleton } from '../../components/common/Skeleton';
+import { BreweryDeals } from '../../components/deals/BreweryDeals';
+import { BreweryEvents } from '../../components/events/BreweryEvents';
+import { AddToTrailSheet } from '../../components/trails/AddToTrailSheet';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
@@ -92,8 +95,13 @@ function MemberDetail({ brewery, stampPoints }: { brewery: Brewery; stampPoints:
         </Row>
         {brewery.description ? <AppText variant="bodySmall">{brewery.description}</AppText> : null}
         <HoursCard brewery={brewery} />
+        <BreweryDeals breweryId={breweryId} />
+        <BreweryEvents breweryId={breweryId} />
         <ContactList brewery={brewery} />
       </CoverScrollView>
+      {isAddingToTrail && (
+        <AddToTrailSheet breweryId={breweryId} onClose={() => setIsAddingToTrail(false)} />
+      )}
     </ScreenFrame>
   );
 }

@@ -19,8 +19,7 @@ import {
 } from '../../components/discover/useTripPlan';
 import { useListBreweriesQuery } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
-
-const maxStopCount = 50;
+import { maxStopCount } from '../../utils/trailStops';
 
 export function TripScreen() {
   const { t } = useTranslation('discover');

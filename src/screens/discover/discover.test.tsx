@@ -1,4 +1,5 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { buildBrewery } from '../../../dev/fakes/api/coreRecords';
 import { buildDeal } from '../../../dev/fakes/api/dealResource';
 import {
@@ -23,9 +24,22 @@ function createSignedInApp(deviceState: Partial<DeviceState> = {}) {
   return { ...app, user: app.storeSession().user };
 }
 
+/** The list recycles its rows, so only their offsets give the order on screen. */
+function getTopOffset(element: typeof screen.root | null): number {
+  return element ? StyleSheet.flatten(element.props.style)?.top ?? getTopOffset(element.parent) : 0;
+}
+
 function expectRows(expectedNames: string[]) {
-  const rows = screen.queryAllByTestId('discover-brewery-row');
+  const rows = screen
+    .queryAllByTestId('discover-brewery-row')
+    .sort((first, second) => getTopOffset(first) - getTopOffset(second));
   expect(rows.map(row => within(row).getAllByText(/./)[0].props.children)).toEqual(expectedNames);
+}
+
+/** Sends no blur event, because a known ZIP removes the field. */
+async function enterZip(zip: string) {
+  fireEvent.changeText(await screen.findByLabelText('ZIP code'), zip);
+  await advanceTime();
 }
 
 async function selectLocality(text: string, suggestion: string) {
@@ -173,6 +187,16 @@ describe('search origin', () => {
     expect(screen.getByText('Houston · 4.5 mi')).toBeOnTheScreen();
   });
 
+  it('suggests a member’s city that the ZIP table lacks', async () => {
+    const app = createSignedInApp();
+    app.api.core.breweries.push(buildBrewery({ city: 'Sunset Valley' }));
+    await app.launch();
+
+    await selectLocality('sunset val', 'Sunset Valley');
+
+    expect(screen.getByText(/Sorted from Sunset Valley$/)).toBeOnTheScreen();
+  });
+
   it('selects the first suggestion with the return key', async () => {
     await createSignedInApp().launch();
     await pressButton('City or ZIP');
@@ -226,7 +250,7 @@ describe('search origin', () => {
   it('explains an unknown ZIP', async () => {
     await createSignedInApp({ locationPermission: 'blocked' }).launch();
 
-    await fillField('ZIP code', '90210');
+    await enterZip('90210');
 
     expect(screen.getByText(/^90210 isn’t a Texas ZIP we know/)).toBeOnTheScreen();
   });
@@ -234,7 +258,7 @@ describe('search origin', () => {
   it('remembers the ZIP after a restart', async () => {
     const app = createSignedInApp({ locationPermission: 'blocked' });
     await app.launch();
-    await fillField('ZIP code', '77003');
+    await enterZip('77003');
 
     await app.restart();
 
@@ -245,7 +269,7 @@ describe('search origin', () => {
   it('leads "Near me" to the settings while location is denied', async () => {
     const app = createSignedInApp({ locationPermission: 'blocked' });
     await app.launch();
-    await fillField('ZIP code', '77003');
+    await enterZip('77003');
 
     await pressButton('Near me');
     await pressButton('Open Settings');
