@@ -76,6 +76,7 @@ CREATE TABLE users (
 ) WITH (fillfactor = 85);
 CREATE UNIQUE INDEX users_email_key ON users (email) WHERE deleted_at IS NULL;
 CREATE INDEX users_referred_by_index ON users (referred_by) WHERE referred_by IS NOT NULL;
+CREATE INDEX users_role_index ON users (role, created_at) WHERE role <> 'visitor';
 CREATE INDEX users_avatar_index ON users (avatar_media_id) WHERE avatar_media_id IS NOT NULL;
 
 ALTER TABLE media ADD FOREIGN KEY (owner_id) REFERENCES users;
@@ -95,6 +96,9 @@ CREATE TABLE password_resets (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL UNIQUE REFERENCES users,
     requested_at timestamptz NOT NULL,
+    -- The per-account request limit: request_count requests in the window that ends at window_ends_at.
+    request_count integer NOT NULL,
+    window_ends_at timestamptz NOT NULL,
     -- The mail job sets code_hash, expires_at and sent_at.
     code_hash bytea,
     expires_at timestamptz,

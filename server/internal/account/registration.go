@@ -3,15 +3,13 @@ package account
 import (
 	"context"
 	"fmt"
-	netmail "net/mail"
 	"strings"
 	"unicode/utf8"
-
-	"github.com/google/uuid"
 
 	"brewerycheck.org/server/internal/apperror"
 	"brewerycheck.org/server/internal/database"
 	"brewerycheck.org/server/internal/database/sqlcgen"
+	"brewerycheck.org/server/internal/mail"
 	"brewerycheck.org/server/internal/shortcode"
 )
 
@@ -60,6 +58,9 @@ func (s *Service) RegisterUser(ctx context.Context, registration Registration) (
 		if err != nil {
 			return Session{}, err
 		}
+		if referrerID != nil {
+			tx.AfterCommit(func() { s.Realtime.InvalidateForUser(*referrerID, "referrals") })
+		}
 		return s.createSession(ctx, tx, user)
 	})
 }
@@ -88,8 +89,8 @@ func (s *Service) CreateAdmin(ctx context.Context, email, password string) (sqlc
 
 // insertUser fills in ReferralCode and CreatedAt, and draws another code after a collision.
 func (s *Service) insertUser(ctx context.Context, tx *database.Tx, params sqlcgen.CreateUserParams) (sqlcgen.User, error) {
-	if address, err := netmail.ParseAddress(params.Email); err != nil || address.Address != params.Email {
-		return sqlcgen.User{}, apperror.NewFieldError("email", "Enter an email address like name@example.com")
+	if err := mail.ValidateAddress(params.Email); err != nil {
+		return sqlcgen.User{}, err
 	}
 	params.CreatedAt = s.Clock.Now()
 	for {
@@ -114,20 +115,4 @@ func normalizeDisplayName(typedName string) (string, error) {
 		return "", apperror.NewFieldError("displayName", fmt.Sprintf("Use at least %d characters", minDisplayNameLength))
 	}
 	return displayName, nil
-}
-
-// findReferrer returns nil for a blank code.
-func findReferrer(ctx context.Context, tx *database.Tx, typedCode string) (*uuid.UUID, error) {
-	referralCode := shortcode.Normalize(typedCode)
-	if referralCode == "" {
-		return nil, nil
-	}
-	referrerID, err := tx.GetUserIDByReferralCode(ctx, referralCode)
-	if database.IsNoRows(err) {
-		return nil, apperror.NewFieldError("referralCode", "We don’t recognize that invite code")
-	}
-	if err != nil {
-		return nil, fmt.Errorf("find user by referral code: %w", err)
-	}
-	return &referrerID, nil
 }

@@ -34,27 +34,16 @@ type Session struct {
 
 // LogIn verifies the credentials and creates a session.
 func (s *Service) LogIn(ctx context.Context, email, password string) (Session, error) {
-	user, err := s.DB.GetUserByEmail(ctx, NormalizeEmail(email))
-	if database.IsNoRows(err) {
-		return Session{}, errUnknownEmail
-	}
+	user, err := s.findUserByEmail(ctx, email)
 	if err != nil {
-		return Session{}, fmt.Errorf("get user by email: %w", err)
-	}
-	if err := verifyPassword(user.PasswordHash, password); err != nil {
 		return Session{}, err
 	}
-	return database.QueryInTransaction(ctx, s.DB, func(tx *database.Tx) (Session, error) {
-		lockedUser, err := tx.LockUser(ctx, user.ID)
-		if err != nil {
-			return Session{}, err
-		}
-		// A reset during the hash comparison must not leave a session for the old password.
-		if lockedUser.PasswordHash != user.PasswordHash {
-			return Session{}, ErrWrongPassword
-		}
-		return s.createSession(ctx, tx, lockedUser)
+	var session Session
+	err = s.runWithPassword(ctx, user, password, func(tx *database.Tx) (err error) {
+		session, err = s.createSession(ctx, tx, user)
+		return err
 	})
+	return session, err
 }
 
 // RefreshSession rotates the refresh token. The presented token stays valid until its successor is
@@ -89,6 +78,17 @@ func (s *Service) RevokeSession(ctx context.Context, refreshToken string) error 
 // SweepExpiredSessions deletes the sessions whose refresh token has expired.
 func (s *Service) SweepExpiredSessions(ctx context.Context) error {
 	return s.DB.DeleteExpiredSessions(ctx, s.Clock.Now())
+}
+
+func (s *Service) findUserByEmail(ctx context.Context, email string) (sqlcgen.User, error) {
+	user, err := s.DB.GetUserByEmail(ctx, NormalizeEmail(email))
+	if database.IsNoRows(err) {
+		return user, errUnknownEmail
+	}
+	if err != nil {
+		return user, fmt.Errorf("get user by email: %w", err)
+	}
+	return user, nil
 }
 
 func (s *Service) createSession(ctx context.Context, tx *database.Tx, user sqlcgen.User) (Session, error) {

@@ -1,0 +1,3 @@
+{{template "pageStart" .}}
+<p>{{.Content}}</p>
+{{template "pageEnd" .}}
