@@ -90,7 +90,7 @@ export function advanceServerClock(duration: string) {
 }
 
 export function listMail(address: string) {
-  return callApi<{ subject: string; textBody: string }[]>(
+  return callApi<{ subject: string; textBody: string; htmlBody: string }[]>(
     null,
     'GET',
     `/dev/mail?to=${encodeURIComponent(address)}`,

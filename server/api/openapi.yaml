@@ -65,6 +65,20 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteMe
+      summary: Erases the caller's personal data, cancels their open orders and keeps anonymous totals.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletion'
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
     get:
       operationId: getMe
       x-offline: true
@@ -76,6 +90,84 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Keeps the caller's session and revokes their others.
+      x-rate-limit: 30
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+      responses:
+        '204':
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Error'
+  /me/referrals:
+    get:
+      operationId: getReferrals
+      x-offline: true
+      tags: [referrals]
+      responses:
+        '200':
+          description: The caller's invite link and its results.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReferralSummary'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset-request:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a code that replaces any earlier one. An account gets at most five codes an hour.
+      security: []
+      x-rate-limit: 100
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+      responses:
+        '204':
+          description: The mail is queued.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset-confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets the password, revokes every session and starts a new one.
+      security: []
+      x-rate-limit: 200
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmation'
+      responses:
+        '200':
+          $ref: '#/components/responses/NewSession'
+        default:
+          $ref: '#/components/responses/Error'
+  /privacy-notice:
+    get:
+      operationId: getPrivacyNotice
+      summary: The text of the web page at /privacy.
+      security: []
+      responses:
+        '200':
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrivacyNotice'
         default:
           $ref: '#/components/responses/Error'
   /admin/badges:
@@ -1407,6 +1499,99 @@ paths:
                 $ref: '#/components/schemas/StampReview'
         default:
           $ref: '#/components/responses/Error'
+  /support:
+    post:
+      operationId: createSupportRequest
+      summary: Works signed in or out. Idempotent by id.
+      security: [{}, {bearerAuth: []}]
+      x-rate-limit: 20
+      tags: [support, adminSummary]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSupportRequest'
+      responses:
+        '201':
+          $ref: '#/components/responses/SingleSupportRequest'
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: listSupportRequests
+      summary: The requests that the caller sent while signed in, newest first.
+      tags: [support]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          $ref: '#/components/responses/SupportRequestPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /support/{id}:
+    get:
+      operationId: getSupportRequest
+      summary: The caller's own request, or any request for an admin.
+      tags: [support]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      responses:
+        '200':
+          $ref: '#/components/responses/SingleSupportRequest'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/support:
+    get:
+      operationId: listSupportInbox
+      summary: Open requests oldest first, or closed requests newest first.
+      x-roles: [admin]
+      tags: [support]
+      parameters:
+        - {name: status, in: query, description: 'Default: open.', schema: {$ref: '#/components/schemas/SupportStatus'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          $ref: '#/components/responses/SupportRequestPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/support/{id}:
+    patch:
+      operationId: setSupportStatus
+      summary: Closes or reopens the request.
+      x-roles: [admin]
+      tags: [support, adminSummary]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupportStatusChange'
+      responses:
+        '200':
+          $ref: '#/components/responses/SingleSupportRequest'
+        default:
+          $ref: '#/components/responses/Error'
+  /admin/support/{id}/replies:
+    post:
+      operationId: createSupportReply
+      summary: Mails the reply, and notifies a sender who was signed in. Idempotent by the body's id.
+      x-roles: [admin]
+      tags: [support, adminSummary]
+      parameters:
+        - $ref: '#/components/parameters/ResourceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSupportReply'
+      responses:
+        '201':
+          $ref: '#/components/responses/SingleSupportRequest'
+        default:
+          $ref: '#/components/responses/Error'
   /trails:
     get:
       operationId: listTrails
@@ -1589,6 +1774,26 @@ components:
         application/json:
           schema:
             $ref: '#/components/schemas/Session'
+    SingleSupportRequest:
+      description: The request with its replies.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/SupportRequest'
+    SupportRequestPage:
+      description: One page.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [items]
+            properties:
+              items:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SupportRequest'
+              nextCursor:
+                type: string
   schemas:
     ErrorBody:
       type: object
@@ -1636,6 +1841,8 @@ components:
         - service_unavailable
         - internal_error
         - last_admin
+        - wrong_reset_code
+        - reset_code_expired
         - wrong_password
         - unknown_email
         - email_taken
@@ -1699,6 +1906,79 @@ components:
           $ref: '#/components/schemas/MediaUrl'
         showOnLeaderboard:
           type: boolean
+    CurrentPassword:
+      type: string
+      minLength: 1
+      maxLength: 1024
+    AccountDeletion:
+      type: object
+      required: [password]
+      properties:
+        password:
+          $ref: '#/components/schemas/CurrentPassword'
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword:
+          $ref: '#/components/schemas/CurrentPassword'
+        newPassword:
+          $ref: '#/components/schemas/NewPassword'
+    PasswordResetRequest:
+      type: object
+      required: [email]
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+    PasswordResetConfirmation:
+      type: object
+      required: [email, code, password]
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+          description: 'In any case, with spaces or hyphens.'
+        password:
+          $ref: '#/components/schemas/NewPassword'
+    ReferralSummary:
+      type: object
+      required: [inviteUrl, joinedCount, stampedCount, pointsEarned, pointsPerReferral]
+      properties:
+        inviteUrl:
+          type: string
+        joinedCount:
+          type: integer
+          description: Accounts registered with the caller's code.
+        stampedCount:
+          type: integer
+          description: Those whose first stamp paid the caller.
+        pointsEarned:
+          type: integer
+        pointsPerReferral:
+          type: integer
+    PrivacyNotice:
+      type: object
+      required: [summary, sections]
+      properties:
+        summary:
+          type: string
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrivacySection'
+    PrivacySection:
+      type: object
+      required: [title, paragraphs]
+      properties:
+        title:
+          type: string
+        paragraphs:
+          type: array
+          items:
+            type: string
     BadgeName:
       type: string
       minLength: 1
@@ -3135,6 +3415,94 @@ components:
       properties:
         isApproved:
           type: boolean
+    SupportTopic:
+      type: string
+      enum: [login, points, prize, other]
+    SupportStatus:
+      type: string
+      enum: [open, closed]
+    SupportMessage:
+      type: string
+      minLength: 1
+      maxLength: 4000
+    NewSupportRequest:
+      type: object
+      required: [topic, message, appVersion]
+      description: email is required signed out. A signed-in request uses the account's email.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          $ref: '#/components/schemas/Email'
+        topic:
+          $ref: '#/components/schemas/SupportTopic'
+        message:
+          $ref: '#/components/schemas/SupportMessage'
+        appVersion:
+          type: string
+          maxLength: 100
+    NewSupportReply:
+      type: object
+      required: [message]
+      properties:
+        id:
+          type: string
+          format: uuid
+        message:
+          $ref: '#/components/schemas/SupportMessage'
+        closesRequest:
+          type: boolean
+    SupportStatusChange:
+      type: object
+      required: [status]
+      properties:
+        status:
+          $ref: '#/components/schemas/SupportStatus'
+    SupportRequest:
+      type: object
+      required: [id, email, topic, message, appVersion, status, createdAt, replies]
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          description: Absent when sent signed out.
+        displayName:
+          type: string
+          description: Absent when sent signed out.
+        email:
+          type: string
+        topic:
+          $ref: '#/components/schemas/SupportTopic'
+        message:
+          type: string
+        appVersion:
+          type: string
+        status:
+          $ref: '#/components/schemas/SupportStatus'
+        createdAt:
+          type: string
+          format: date-time
+        replies:
+          type: array
+          description: Oldest first.
+          items:
+            $ref: '#/components/schemas/SupportReply'
+    SupportReply:
+      type: object
+      required: [id, message, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        message:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
     TrailName:
       type: string
       minLength: 1

@@ -13,13 +13,28 @@ export function findUserByToken(core: CoreRecords, token: string): User | undefi
   return core.users.find(user => user.id === core.userIdsByToken.get(token));
 }
 
-export function createAuthResource(core: CoreRecords) {
-  const findUserByEmail = (email: string) =>
-    core.users.find(user => user.email === email.trim().toLowerCase());
+function findUserByEmail(core: CoreRecords, email: string): User | undefined {
+  return core.users.find(user => user.email === email.trim().toLowerCase());
+}
 
+export function getUserByEmail(core: CoreRecords, email: string): User {
+  const user = findUserByEmail(core, email);
+  if (!user) {
+    throw new Refusal(401, 'unknown_email', 'No account uses that email');
+  }
+  return user;
+}
+
+export function verifyPassword(core: CoreRecords, user: User, password: string) {
+  if (core.passwordsByUserId.get(user.id) !== password) {
+    throw new Refusal(401, 'wrong_password', 'Wrong password');
+  }
+}
+
+export function createAuthResource(core: CoreRecords) {
   const handlers: Handlers = {
     register({ body: { email, password, displayName } }) {
-      if (findUserByEmail(email)) {
+      if (findUserByEmail(core, email)) {
         throw new Refusal(409, 'email_taken', 'Email already registered');
       }
       const user = buildUser({ email: email.trim().toLowerCase(), displayName });
@@ -28,13 +43,8 @@ export function createAuthResource(core: CoreRecords) {
       return createSession(core, user);
     },
     logIn({ body: { email, password } }) {
-      const user = findUserByEmail(email);
-      if (!user) {
-        throw new Refusal(401, 'unknown_email', 'No account uses that email');
-      }
-      if (core.passwordsByUserId.get(user.id) !== password) {
-        throw new Refusal(401, 'wrong_password', 'Wrong password');
-      }
+      const user = getUserByEmail(core, email);
+      verifyPassword(core, user, password);
       return createSession(core, user);
     },
     refreshSession({ body }) {

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { FormFooter } from '../../components/form/FormFooter';
 import { FormTextField } from '../../components/form/FormTextField';
@@ -16,7 +17,7 @@ import { startSession } from '../../store/sessionThunks';
 
 export function RegisterScreen({ route }: RouteProps<'Register'>) {
   const { email = '', referralCode = '' } = route.params ?? {};
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'profile']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [register] = useRegisterMutation();
@@ -80,6 +81,12 @@ export function RegisterScreen({ route }: RouteProps<'Register'>) {
         constraints={constraints.Registration.referralCode}
         onSubmitEditing={submission.submit}
         {...inputPresets.code}
+      />
+      <Button
+        label={t('profile:privacy')}
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate('PrivacyNotice')}
       />
     </ScreenFrame>
   );

@@ -109,3 +109,74 @@ it('fills in the code of an invite link after the age gate', async () => {
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('HK7M4XPQ');
 });
+
+it('shows the privacy notice before registration', async () => {
+  await openSignIn();
+  await pressButton('Create account');
+
+  await pressButton('Privacy notice');
+
+  expect(await screen.findByText('We never sell your data.')).toBeOnTheScreen();
+});
+
+describe('password reset', () => {
+  async function openReset() {
+    const app = await openSignIn();
+    await fillField('Email', app.createAccount().user.email);
+    await pressButton('Forgot password?');
+    return app;
+  }
+
+  async function submitCode(code) {
+    await fillField('Reset code', code);
+    await fillField('New password', 'a new password');
+    await pressButton('Save and sign in');
+  }
+
+  it('signs in with the mailed code', async () => {
+    const app = await openReset();
+    await pressButton('Send code');
+
+    await submitCode(app.api.account.resetCode);
+
+    expect(await screen.findByRole('heading', { name: 'Discover' })).toBeOnTheScreen();
+  });
+
+  it('stays on the first step for an unknown email', async () => {
+    await openReset();
+    await fillField('Email', 'nobody@example.com');
+
+    await pressButton('Send code');
+
+    expect(screen.getByText('No account uses that email')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Reset code')).toBeNull();
+  });
+
+  it('reports a wrong code and keeps the new password', async () => {
+    await openReset();
+    await pressButton('Send code');
+
+    await submitCode('222222');
+
+    expect(screen.getByText('That code doesn’t match')).toBeOnTheScreen();
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('a new password');
+  });
+
+  it('requests no new code for a user who has one', async () => {
+    const app = await openReset();
+
+    await pressButton('I already have a code');
+
+    expect(screen.getByLabelText('Reset code')).toBeOnTheScreen();
+    expect(app.api.listRequests('requestPasswordReset')).toEqual([]);
+  });
+
+  it('requests a new code from the second step', async () => {
+    const app = await openReset();
+    await pressButton('Send code');
+
+    await pressButton('Send a new code');
+
+    expect(app.api.listRequests('requestPasswordReset')).toHaveLength(2);
+  });
+});
