@@ -1,27 +1,31 @@
-import { string, type } from 'superstruct';
+import { array, optional, string, type, type Infer } from 'superstruct';
 import type { Socket } from '../../services/DeviceServices';
 import { socketStatusChanged } from '../../store/connectivitySlice';
 import type { AppThunk } from '../../store/store';
 import type { Unsubscribe } from '../../utils/emitter';
 import { parseJson } from '../../utils/parseJson';
-import { addTagTypes as allTags, api, type LiveMessage } from './generated/endpoints';
+import { addTagTypes as allTags, api, type Notification } from './generated/endpoints';
 import { addReceivedNotification } from './notifications';
 
 const unauthenticatedCloseCode = 4401;
 const firstRetryDelayMs = 1000;
 const maxRetryDelayMs = 60_000;
-const messageSchema = type({ type: string() });
+const messageSchema = type({
+  type: string(),
+  tags: optional(array(string())),
+  notification: optional(type({ id: string() })),
+});
 
 /** The jitter spreads the reconnections after a server restart. */
 function getRetryDelayMs(failureCount: number): number {
   return Math.min(firstRetryDelayMs * 2 ** failureCount, maxRetryDelayMs) * (1 - Math.random() / 2);
 }
 
-function applyMessage({ tags = [], notification }: LiveMessage): AppThunk {
+function applyMessage({ tags = [], notification }: Infer<typeof messageSchema>): AppThunk {
   return dispatch => {
     dispatch(api.util.invalidateTags(allTags.filter(tag => tags.includes(tag))));
     if (notification) {
-      dispatch(addReceivedNotification(notification));
+      dispatch(addReceivedNotification(notification as Notification));
     }
   };
 }
@@ -45,7 +49,7 @@ export function connectLiveSocket(): AppThunk<Unsubscribe> {
     }
 
     function receiveMessage(text: string) {
-      const message = parseJson(text, messageSchema) as LiveMessage | undefined;
+      const message = parseJson(text, messageSchema);
       if (isStopped || !message) {
         return;
       }
