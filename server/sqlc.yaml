@@ -10,6 +10,7 @@ sql:
         sql_package: pgx/v5
         emit_pointers_for_null_types: true
         emit_empty_slices: true
+        emit_all_enum_values: true
         initialisms: [id, url]
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }

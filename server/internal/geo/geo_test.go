@@ -31,3 +31,23 @@ func TestGetDefaultTimeZone_IsMountainOnlyWestOfTheBoundary(t *testing.T) {
 	assert.Equal(t, "America/Denver", geo.GetDefaultTimeZone(geo.Point{Lat: 31, Lng: -104.93}))
 	assert.Equal(t, "America/Chicago", geo.GetDefaultTimeZone(geo.Point{Lat: 31, Lng: -104.92}))
 }
+
+func TestIsInTexas_AcceptsBorderTowns(t *testing.T) {
+	for town, position := range map[string]geo.Point{
+		"Anthony": {Lat: 31.99, Lng: -106.60}, "Brownsville": {Lat: 25.90, Lng: -97.50}, "Del Rio": {Lat: 29.36, Lng: -100.90},
+		"Eagle Pass": {Lat: 28.71, Lng: -100.50}, "Galveston": {Lat: 29.28, Lng: -94.79}, "Laredo": {Lat: 27.50, Lng: -99.51},
+		"Orange": {Lat: 30.09, Lng: -93.73}, "Port Aransas": {Lat: 27.83, Lng: -97.06}, "Presidio": {Lat: 29.56, Lng: -104.37},
+		"San Elizario": {Lat: 31.58, Lng: -106.27}, "Texarkana": {Lat: 33.43, Lng: -94.05}, "Texline": {Lat: 36.38, Lng: -103.02},
+	} {
+		assert.True(t, geo.IsInTexas(position), town)
+	}
+}
+
+func TestIsInTexas_RejectsNeighborsInsideTheBoundingBox(t *testing.T) {
+	for city, position := range map[string]geo.Point{
+		"Oklahoma City": {Lat: 35.47, Lng: -97.52}, "Roswell": {Lat: 33.39, Lng: -104.52},
+		"Shreveport": {Lat: 32.53, Lng: -93.75}, "Chihuahua": {Lat: 28.63, Lng: -106.07},
+	} {
+		assert.False(t, geo.IsInTexas(position), city)
+	}
+}

@@ -60,3 +60,29 @@ func GetDefaultTimeZone(position Point) string {
 	}
 	return "America/Chicago"
 }
+
+// texasOutline follows the state line from a few miles outside it, clockwise from the Panhandle.
+var texasOutline = []Point{
+	{36.55, -103.10}, {36.55, -99.95}, {34.65, -99.95}, {34.50, -99.20}, {34.25, -98.10}, {34.02, -97.50},
+	{34.02, -95.20}, {33.65, -93.99}, {32.02, -93.99}, {31.15, -93.45}, {30.35, -93.64}, {29.60, -93.75},
+	{28.10, -96.20}, {27.30, -97.20}, {25.80, -97.05}, {25.78, -97.45}, {26.35, -99.15}, {27.45, -99.60},
+	{28.25, -100.38}, {29.35, -101.05}, {29.72, -101.50}, {29.68, -102.60}, {28.90, -103.10}, {29.50, -104.50},
+	{30.55, -105.00}, {31.72, -106.52}, {31.85, -106.70}, {32.05, -106.68}, {32.05, -103.10},
+}
+
+// IsInTexas reports whether position is in the state or within a few miles of it.
+func IsInTexas(position Point) bool {
+	// Ray casting: a ray from an inside point crosses the outline an odd number of times.
+	isInside := false
+	for index, from := range texasOutline {
+		to := texasOutline[(index+1)%len(texasOutline)]
+		if (from.Lat > position.Lat) == (to.Lat > position.Lat) {
+			continue
+		}
+		crossingLng := from.Lng + (position.Lat-from.Lat)/(to.Lat-from.Lat)*(to.Lng-from.Lng)
+		if position.Lng < crossingLng {
+			isInside = !isInside
+		}
+	}
+	return isInside
+}

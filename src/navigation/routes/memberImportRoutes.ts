@@ -1,3 +1,5 @@
+import { AdminExportScreen } from '../../screens/memberImport/AdminExportScreen';
+import { AdminImportScreen } from '../../screens/memberImport/AdminImportScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type MemberImportRoutes = {
@@ -5,4 +7,7 @@ export type MemberImportRoutes = {
   AdminExport: undefined;
 };
 
-export const memberImportScreens: ScreenDefinitions<MemberImportRoutes> = {};
+export const memberImportScreens: ScreenDefinitions<MemberImportRoutes> = {
+  AdminImport: { component: AdminImportScreen },
+  AdminExport: { component: AdminExportScreen },
+};
