@@ -1,3 +1,4 @@
+import { listCities } from '../../utils/localities';
 import { projectPosition, type Point } from './camera';
 import { texasOutlineJson } from './generated/texasOutline';
 
@@ -5,7 +6,6 @@ interface EncodedGeometry {
   unitsPerDegree: number;
   stateRings: number[][];
   countyBorders: number[][];
-  cities: [name: string, lng: number, lat: number][];
 }
 
 export interface City {
@@ -33,10 +33,7 @@ function decodeGeometry(encoded: EncodedGeometry): TexasGeometry {
   return {
     stateRings: encoded.stateRings.map(deltas => decodeLine(deltas, unitsPerDegree)),
     countyBorders: encoded.countyBorders.map(deltas => decodeLine(deltas, unitsPerDegree)),
-    cities: encoded.cities.map(([name, lng, lat]) => ({
-      name,
-      point: projectPosition({ lat: lat / unitsPerDegree, lng: lng / unitsPerDegree }),
-    })),
+    cities: listCities().map(city => ({ name: city.name, point: projectPosition(city) })),
   };
 }
 
