@@ -5,7 +5,7 @@ import { sessionEnded } from './sessionSlice';
 /** `admin` holds the featured trails, drafts included. */
 export type EditableTrailList = 'own' | 'admin';
 
-export type TrailValues = Partial<Pick<Trail, 'name' | 'description' | 'isPublished' | 'stops'>>;
+type TrailValues = Partial<Pick<Trail, 'name' | 'description' | 'isPublished' | 'stops'>>;
 
 export interface TrailEdit {
   list: EditableTrailList;

@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   target: {
     width: minTouchTarget,
     height: minTouchTarget,
+    // On Android a radius creates a background, which stops a tap from also reaching the map.
     borderRadius: minTouchTarget / 2,
     alignItems: 'center',
     justifyContent: 'center',

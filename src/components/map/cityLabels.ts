@@ -4,7 +4,7 @@ import type { City } from './texasGeometry';
 /** A rectangle in pixels, given by its center. */
 export type Box = Point & Size;
 
-export type CityLabel = Box & { name: string };
+type CityLabel = Box & { name: string };
 
 const labelHeight = 16;
 const characterWidth = 7.5;

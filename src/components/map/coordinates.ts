@@ -1,7 +1,7 @@
 import type { Position } from '../../utils/distance';
 import { texasBounds } from '../../utils/mapBounds';
 
-export type CoordinatesError = 'unreadable' | 'swapped' | 'outsideTexas';
+type CoordinatesError = 'unreadable' | 'swapped' | 'outsideTexas';
 
 /** Decimal degrees as Google Maps and Apple Maps copy them: "30.27, -97.74" or "30.27° N, 97.74° W". */
 const coordinatesPattern =

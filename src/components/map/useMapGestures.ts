@@ -54,7 +54,6 @@ export function useMapGestures(
     .enabled(onMapPress !== undefined)
     .maxDistance(maxTapDistancePixels)
     .runOnJS(true)
-    .withTestId('map-tap-gesture')
     .onStart(({ x, y }) => onMapPress?.(toPosition(toCenterOffset(x, y, size), liveCamera.get())));
 
   return {
