@@ -1,9 +1,13 @@
 package main
 
 import (
+	"context"
 	"fmt"
+	"io"
 
 	"github.com/spf13/cobra"
+
+	"brewerycheck.org/server/internal/database"
 )
 
 func newAuditPointsCommand() *cobra.Command {
@@ -21,18 +25,22 @@ func runAuditPoints(command *cobra.Command, _ []string) error {
 		return err
 	}
 	defer db.Close()
+	return auditPoints(command.Context(), db, command.OutOrStdout())
+}
 
-	mismatches, err := db.ListPointsMismatches(command.Context())
+// auditPoints writes one line per mismatch and returns an error when there is any.
+func auditPoints(ctx context.Context, db *database.DB, output io.Writer) error {
+	mismatches, err := db.ListPointsMismatches(ctx)
 	if err != nil {
 		return fmt.Errorf("compare totals with the ledger: %w", err)
 	}
 	for _, mismatch := range mismatches {
-		fmt.Fprintf(command.OutOrStdout(), "user_id=%s field=%s stored=%q expected=%q\n",
+		fmt.Fprintf(output, "user_id=%s field=%s stored=%q expected=%q\n",
 			mismatch.UserID, mismatch.Field, mismatch.StoredValue, mismatch.ExpectedValue)
 	}
 	if len(mismatches) > 0 {
 		return fmt.Errorf("audit failed: mismatch_count=%d", len(mismatches))
 	}
-	fmt.Fprintln(command.OutOrStdout(), "Every balance, lifetime total and score matches the ledger.")
+	fmt.Fprintln(output, "Every balance, lifetime total and score matches the ledger.")
 	return nil
 }

@@ -17,6 +17,10 @@ import (
 const (
 	activityPeriod    = 90 * day
 	visitorStampCount = 25
+	// minTravelTime is a drive across the state, so no visitor's travel looks impossible.
+	minTravelTime = 13 * time.Hour
+	// flaggedVisitorIndex is the one of otherVisitors who has a check-in from a mocked position.
+	flaggedVisitorIndex = 8
 )
 
 var visitorNotes = []string{
@@ -29,12 +33,9 @@ var visitorNotes = []string{
 func (s *seeder) seedCheckIns(ctx context.Context) error {
 	requests := s.planVisitorCheckIns()
 	for index, visitor := range s.otherVisitors {
-		stampCount := max(3, 44-2*index)
-		for _, breweryIndex := range s.random.Perm(len(s.breweries))[:stampCount] {
-			// The exponent makes recent weeks busier than early ones.
-			age := time.Duration(math.Pow(s.random.Float64(), 1.3) * float64(activityPeriod))
-			requests = append(requests, buildCheckInRequest(visitor, s.breweries[breweryIndex], s.now.Add(-age)))
-		}
+		visitorRequests := s.planRandomCheckIns(visitor, max(3, 44-2*index))
+		visitorRequests[0].Fix.IsMocked = index == flaggedVisitorIndex
+		requests = append(requests, visitorRequests...)
 	}
 
 	slices.SortFunc(requests, func(first, second checkin.Request) int { return first.CapturedAt.Compare(second.CapturedAt) })
@@ -45,6 +46,25 @@ func (s *seeder) seedCheckIns(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+func (s *seeder) planRandomCheckIns(visitor sqlcgen.User, stampCount int) []checkin.Request {
+	breweryIndexes := s.random.Perm(len(s.breweries))
+	ages := make([]time.Duration, stampCount)
+	for index := range ages {
+		// The exponent makes recent weeks busier than early ones.
+		ages[index] = time.Duration(math.Pow(s.random.Float64(), 1.3) * float64(activityPeriod))
+	}
+	slices.Sort(ages)
+
+	requests := make([]checkin.Request, stampCount)
+	for index := range requests {
+		if index > 0 {
+			ages[index] = max(ages[index], ages[index-1]+minTravelTime)
+		}
+		requests[index] = buildCheckInRequest(visitor, s.breweries[breweryIndexes[index]], s.now.Add(-ages[index]))
+	}
+	return requests
 }
 
 // planVisitorCheckIns leaves three of the named Austin breweries for the visitor login to stamp.
