@@ -60,6 +60,8 @@ const useStyles = defineStyles(({ colors }) => ({
   target: { minHeight: minTouchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,
+    minWidth: minTouchTarget,
+    justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: radii.pill,
     borderWidth: 1,

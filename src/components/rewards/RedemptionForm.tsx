@@ -1,4 +1,3 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -12,6 +11,7 @@ import { Row } from '../common/Layout';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { FieldFrame } from '../form/FieldFrame';
 import { FormFooter } from '../form/FormFooter';
+import { PickupLocation } from './PickupLocation';
 import { PrizeOverview } from './PrizeOverview';
 import { findDisabledReason } from './prizeText';
 import { buildRedemptionFormValues, type RedemptionFormValues } from './redemptionFormValues';
@@ -45,8 +45,9 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
 
   const submission = useFormSubmit(form, submitRedemption);
   const disabledReason = findDisabledReason(prize, pointsBalance);
-  // The options cannot take focus and may have scrolled away, so the footer repeats their error.
-  const footerMessage = disabledReason ?? form.formState.errors.prizeVariant?.message;
+  // These two errors can be outside the viewport, so the footer repeats them.
+  const { errors } = form.formState;
+  const footerMessage = disabledReason ?? errors.prizeVariant?.message ?? errors.shippingAddress?.state?.message;
 
   return (
     <ScreenFrame
@@ -86,11 +87,8 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
           )}
         />
       )}
-      {isShipped ? (
-        <ShippingFields form={form} />
-      ) : (
-        <Banner tone="primary" icon={QrCode} message={t('redeem.pickupHint')} />
-      )}
+      {isShipped && <ShippingFields form={form} />}
+      {prize.pickupBrewery && <PickupLocation brewery={prize.pickupBrewery} />}
     </ScreenFrame>
   );
 }

@@ -36,7 +36,7 @@ export function ShipOrderSheet({ order, onClose }: { order: PrizeOrder; onClose(
       footer={
         <FormFooter
           submission={submission}
-          label={isPending ? t('queue.markShipped') : t('common:actions.save')}
+          label={isPending ? t('queue.shipConfirm') : t('common:actions.save')}
         />
       }
     >

@@ -1,5 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { constraints } from '../../lib/api/generated/constraints';
 import { Column, Row } from '../common/Layout';
 import { SectionHeading } from '../common/SectionHeading';
@@ -9,6 +10,7 @@ import type { RedemptionFormValues } from './redemptionFormValues';
 
 const zipPlusFourMask = [...zipMask, '-', /\d/, /\d/, /\d/, /\d/];
 
+/** City and state have no cross-platform autofill hint: Android reads `autoComplete`, and iOS `textContentType`. */
 export function ShippingFields({ form }: { form: UseFormReturn<RedemptionFormValues> }) {
   const { t } = useTranslation('rewards');
   return (
@@ -40,8 +42,7 @@ export function ShippingFields({ form }: { form: UseFormReturn<RedemptionFormVal
         isOptional
         constraints={constraints.ShippingAddress.line2}
         autoCapitalize="words"
-        autoComplete="postal-address-extended"
-        textContentType="streetAddressLine2"
+        autoComplete="address-line2"
         nextField="shippingAddress.city"
       />
       <FormTextField
@@ -50,7 +51,7 @@ export function ShippingFields({ form }: { form: UseFormReturn<RedemptionFormVal
         label={t('address.city')}
         constraints={constraints.ShippingAddress.city}
         autoCapitalize="words"
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' } as const)}
         textContentType="addressCity"
         nextField="shippingAddress.state"
       />
@@ -63,7 +64,7 @@ export function ShippingFields({ form }: { form: UseFormReturn<RedemptionFormVal
             constraints={constraints.ShippingAddress.state}
             autoCapitalize="words"
             autoCorrect={false}
-            autoComplete="postal-address-region"
+            autoComplete={Platform.select({ android: 'postal-address-region' } as const)}
             textContentType="addressState"
             nextField="shippingAddress.zip"
           />
