@@ -13,7 +13,9 @@ async function registerWithStamps(stampCount: number, displayName = 'Casey') {
   return session;
 }
 
-test('acceptance check 8: a balance of 40 disables a prize costing 50 and shows the shortfall', async ({ app }) => {
+test('acceptance check 8: a balance of 40 disables a prize costing 50 and shows the shortfall', async ({
+  app,
+}) => {
   const prize = await createPrize({ title: 'Enamel pin', costPoints: 50 });
   await app.launch({ session: await registerWithStamps(4) });
 
@@ -22,17 +24,23 @@ test('acceptance check 8: a balance of 40 disables a prize costing 50 and shows 
 
   await expect(app.page.getByTestId('rewards-balance-text')).toHaveText('40 points');
   await expect(app.getButton('Redeem Enamel pin')).toBeDisabled();
-  await expect(app.page.getByTestId(`rewards-${prize.id}-card`)).toContainText('10 more points needed');
+  await expect(app.page.getByTestId(`rewards-${prize.id}-card`)).toContainText(
+    '10 more points needed',
+  );
 });
 
-test('acceptance check 12: visibility off removes the user from the leaderboard and shows their rank as hidden', async ({ app }) => {
+test('acceptance check 12: visibility off removes the user from the leaderboard and shows their rank as hidden', async ({
+  app,
+}) => {
   await app.launch({ session: await registerWithStamps(30, 'Shy Shannon') });
   await app.openScreen('Leaderboard');
   await expect(app.getText('Shy Shannon')).toBeVisible();
   await app.getButton('Back').click();
 
   await app.openTab('Profile');
-  const saveResponse = app.page.waitForResponse(response => response.request().method() === 'PATCH');
+  const saveResponse = app.page.waitForResponse(
+    response => response.request().method() === 'PATCH',
+  );
   await app.page.getByRole('switch', { name: /leaderboard/i }).click();
   await saveResponse;
   await app.openTab('Passport');
@@ -59,7 +67,10 @@ test('a visitor sees the prize that an admin creates', async ({ app, secondApp }
   await expect(secondApp.getButton(/^Canvas tote Ships to you · 12\sleft/)).toBeVisible();
 });
 
-test('an admin ships a visitor’s order, and the visitor sees its tracking number', async ({ app, secondApp: adminApp }) => {
+test('an admin ships a visitor’s order, and the visitor sees its tracking number', async ({
+  app,
+  secondApp: adminApp,
+}) => {
   await createPrize({ title: 'Bandana' });
   await app.launch({ session: await registerWithStamps(1) });
   await app.openScreen('Rewards');
@@ -76,7 +87,10 @@ test('an admin ships a visitor’s order, and the visitor sees its tracking numb
   await adminApp.openScreen('AdminOrders');
   const shipButton = adminApp.getButton('Mark shipped: Bandana for Casey');
   // The newest order is last, and the list renders rows only as they scroll into view.
-  await adminApp.getButton(/^Mark shipped/).first().hover();
+  await adminApp
+    .getButton(/^Mark shipped/)
+    .first()
+    .hover();
   await expect(async () => {
     await adminApp.page.mouse.wheel(0, 2000);
     expect(await shipButton.isVisible()).toBe(true);

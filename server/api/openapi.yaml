@@ -3320,7 +3320,7 @@ components:
         id:
           type: string
           format: uuid
-          description: Makes a retry return the prize that the first attempt created.
+          description: Makes a retry update the prize that the first attempt created.
         title:
           $ref: '#/components/schemas/PrizeTitle'
         description:

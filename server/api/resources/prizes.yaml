@@ -120,7 +120,7 @@ components:
       type: object
       required: [title, costPoints, stock, fulfilment]
       properties:
-        id: { type: string, format: uuid, description: Makes a retry return the prize that the first attempt created. }
+        id: { type: string, format: uuid, description: Makes a retry update the prize that the first attempt created. }
         title: { $ref: '#/components/schemas/PrizeTitle' }
         description: { $ref: '#/components/schemas/PrizeDescription' }
         costPoints: { $ref: '#/components/schemas/PrizeCost' }

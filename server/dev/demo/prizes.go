@@ -83,7 +83,7 @@ func (s *seeder) placeOrder(ctx context.Context, demo demoOrder) error {
 	s.clock.Advance(day)
 	switch demo.finalStatus {
 	case sqlcgen.OrderStatusShipped:
-		_, err = s.app.Prizes.ShipOrder(ctx, order.ID, new("9400 1000 0000 0000 0000 00"))
+		_, err = s.app.Prizes.ShipOrder(ctx, order.ID, new("1Z999AA10123456784"))
 	case sqlcgen.OrderStatusCancelled:
 		_, err = s.app.Prizes.CancelOrder(ctx, prize.Cancellation{OrderID: order.ID, CallerID: order.UserID})
 	}

@@ -32,7 +32,7 @@ type Changes struct {
 	Active          *bool
 }
 
-// CreatePrize requires Title, CostPoints and Fulfilment. A repeated prizeID returns the existing prize.
+// CreatePrize requires Title, CostPoints and Fulfilment. A repeated prizeID updates that prize.
 func (s *Service) CreatePrize(ctx context.Context, adminID, prizeID uuid.UUID, changes Changes) (sqlcgen.Prize, error) {
 	return database.QueryInTransaction(ctx, s.DB, func(tx *database.Tx) (sqlcgen.Prize, error) {
 		initial := sqlcgen.Prize{ID: prizeID, Stock: optional.GetOr(changes.Stock, 0), Active: true}

@@ -60,14 +60,23 @@ func TestCreatePrize_DropsBlankAndDuplicateVariants(t *testing.T) {
 	assert.Equal(t, []string{"S", "M"}, prize.Variants)
 }
 
-func TestCreatePrize_CreatesOnePrizeForARetry(t *testing.T) {
+func TestCreatePrize_AppliesARetryToTheSamePrize(t *testing.T) {
 	env := apptest.Start(t)
 	body := api.NewPrize{ID: new(uuid.New()), Title: "Mug", CostPoints: 1, Fulfilment: "ship"}
-	prize := env.CreatePrize(body)
+	expected := env.CreatePrize(body)
+	body.Title, expected.Title = "Stein", "Stein"
 
 	env.CreatePrize(body)
 
-	assert.Equal(t, []api.Prize{prize}, listVisitorPrizes(env))
+	assert.Equal(t, []api.Prize{expected}, listVisitorPrizes(env))
+}
+
+func TestCreatePrize_KeepsTheStockWhenARetryFollowsAnOrder(t *testing.T) {
+	env := apptest.Start(t)
+	body := api.NewPrize{ID: new(uuid.New()), Title: "Mug", CostPoints: 1, Stock: 5, Fulfilment: "ship"}
+	env.CreateVisitor().PlaceOrder(env.CreatePrize(body))
+
+	assert.Equal(t, 4, env.CreatePrize(body).Stock)
 }
 
 func TestUpdatePrize_ShowsAnArchivedPrizeOnlyToAdmins(t *testing.T) {

@@ -47,7 +47,8 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
   const disabledReason = findDisabledReason(prize, pointsBalance);
   // These two errors can be outside the viewport, so the footer repeats them.
   const { errors } = form.formState;
-  const footerMessage = disabledReason ?? errors.prizeVariant?.message ?? errors.shippingAddress?.state?.message;
+  const footerMessage =
+    disabledReason ?? errors.prizeVariant?.message ?? errors.shippingAddress?.state?.message;
 
   return (
     <ScreenFrame

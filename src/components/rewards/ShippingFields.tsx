@@ -10,7 +10,10 @@ import type { RedemptionFormValues } from './redemptionFormValues';
 
 const zipPlusFourMask = [...zipMask, '-', /\d/, /\d/, /\d/, /\d/];
 
-/** City and state have no cross-platform autofill hint: Android reads `autoComplete`, and iOS `textContentType`. */
+/**
+ * Android reads `autoComplete` and iOS reads `textContentType`. The cross-platform `address-line1` and
+ * `address-line2` are unusable: React Native maps them to Android's state and city hints.
+ */
 export function ShippingFields({ form }: { form: UseFormReturn<RedemptionFormValues> }) {
   const { t } = useTranslation('rewards');
   return (
@@ -42,7 +45,8 @@ export function ShippingFields({ form }: { form: UseFormReturn<RedemptionFormVal
         isOptional
         constraints={constraints.ShippingAddress.line2}
         autoCapitalize="words"
-        autoComplete="address-line2"
+        autoComplete={Platform.select({ android: 'postal-address-extended' } as const)}
+        textContentType="streetAddressLine2"
         nextField="shippingAddress.city"
       />
       <FormTextField

@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../../../dev/fakes/api/handlerTypes';
-import { advanceTime, createTestApp, fillField, pressButton } from '../../../dev/testing/createTestApp';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+} from '../../../dev/testing/createTestApp';
 import type { Prize } from '../../lib/api/generated/endpoints';
 
 const pickup = { pickupBreweryId: 'grackle' };

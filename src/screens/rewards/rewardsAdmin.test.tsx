@@ -9,7 +9,13 @@ async function openAdminScreen(name: 'AdminPrizes' | 'AdminOrders' | 'AdminHome'
   const { user } = app.createAccount({ displayName: 'Walt', pointsBalance: 50 });
   app.api.prize.addOrder(user, app.api.prize.addPrize(), {
     shippingName: 'Walter Boone',
-    shippingAddress: { line1: '12 Pecan St', line2: 'Apt 4', city: 'Austin', state: 'TX', zip: '78701' },
+    shippingAddress: {
+      line1: '12 Pecan St',
+      line2: 'Apt 4',
+      city: 'Austin',
+      state: 'TX',
+      zip: '78701',
+    },
   });
   app.api.prize.flagsByUserId.set(user.id, ['mockedLocation']);
   await app.launch();
@@ -33,7 +39,11 @@ describe('the prize form', () => {
     await pressButton('Create prize');
 
     expect(screen.getByText('Trail T-shirt')).toBeOnTheScreen();
-    expect(app.api.prize.prizes[1]).toMatchObject({ costPoints: 300, stock: 20, variants: ['S', 'M', 'L'] });
+    expect(app.api.prize.prizes[1]).toMatchObject({
+      costPoints: 300,
+      stock: 20,
+      variants: ['S', 'M', 'L'],
+    });
   });
 
   it('requires a brewery for a pickup prize', async () => {
@@ -51,7 +61,9 @@ describe('the prize form', () => {
     const app = await openAdminScreen('AdminPrizes');
     await pressButton(/Sticker pack/);
     await fillField('Stock', '30');
-    app.api.failures.updatePrize = new Refusal(409, 'stock_changed', 'The stock changed to 7', { currentStock: 7 });
+    app.api.failures.updatePrize = new Refusal(409, 'stock_changed', 'The stock changed to 7', {
+      currentStock: 7,
+    });
 
     await pressButton('Save changes');
     await pressButton('Save changes');
@@ -91,7 +103,9 @@ describe('the order queue', () => {
 
     await pressButton('Copy address');
 
-    expect(app.phone.recorded.copiedTexts).toEqual(['Walter Boone\n12 Pecan St\nApt 4\nAustin, TX 78701']);
+    expect(app.phone.recorded.copiedTexts).toEqual([
+      'Walter Boone\n12 Pecan St\nApt 4\nAustin, TX 78701',
+    ]);
   });
 
   it('removes an order that is marked shipped', async () => {

@@ -16,10 +16,13 @@ SELECT id, name, address, city, lat, lng, is_active FROM breweries WHERE id = AN
 SELECT * FROM prizes WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: CreatePrize :one
--- The no-op update makes a repeated id return the existing row.
+-- A retry may carry edits. It keeps the stock of a prize that has been ordered since.
 INSERT INTO prizes (id, title, description, cost_points, stock, fulfilment, pickup_brewery_id, variants, photo_media_id, active)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
-ON CONFLICT (id) DO UPDATE SET title = prizes.title
+ON CONFLICT (id) DO UPDATE
+SET title = $2, description = $3, cost_points = $4, fulfilment = $6,
+    pickup_brewery_id = $7, variants = $8, photo_media_id = $9, active = $10,
+    stock = CASE WHEN EXISTS (SELECT 1 FROM prize_orders WHERE prize_id = prizes.id) THEN prizes.stock ELSE excluded.stock END
 RETURNING *;
 
 -- name: UpdatePrize :one
