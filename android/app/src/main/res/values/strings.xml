@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BreweryCheck</string>
+    <string name="app_name">Brewery Check</string>
 </resources>
