@@ -1,11 +1,8 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Adds the debug ID that matches a crash report to its source map, and omits Sentry's web features.
+module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});
