@@ -80,6 +80,7 @@ export function usePagedQuery<Args extends { cursor?: string }, Item>(
         ),
       ),
     nextPage: {
+      isAvailable: Boolean(lastPage.data?.nextCursor),
       isPending: !lastPage.data,
       error: lastPage.error,
       load: () => {

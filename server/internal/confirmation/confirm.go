@@ -62,18 +62,19 @@ func (s *Service) consumeCode(ctx context.Context, tx *database.Tx, request Requ
 	}
 
 	params := sqlcgen.MarkDealCodeConfirmedParams{Code: details.Code, Now: now, StaffID: request.StaffID, ConfirmationID: request.ID}
-	var cacheTag string
 	if details.Kind == kindDeal {
-		cacheTag = "dealUses"
 		err = tx.MarkDealCodeConfirmed(ctx, params)
+		tx.AfterCommit(func() { s.Realtime.InvalidateForUser(details.visitorID, "dealUses") })
 	} else {
-		cacheTag = "orders"
 		err = tx.MarkPickupCodeCollected(ctx, sqlcgen.MarkPickupCodeCollectedParams(params))
+		tx.AfterCommit(func() {
+			s.Realtime.InvalidateForUser(details.visitorID, "orders")
+			s.Realtime.InvalidateForAll("adminOrders")
+		})
 	}
 	if err != nil {
 		return details, fmt.Errorf("record confirmation_id=%s: %w", request.ID, err)
 	}
-	tx.AfterCommit(func() { s.Realtime.InvalidateForUser(details.visitorID, cacheTag) })
 	details.ConfirmedAt = &now
 	return details, nil
 }

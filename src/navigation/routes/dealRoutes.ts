@@ -1,7 +1,10 @@
 import type { BreweryDeal } from '../../components/deals/useActiveDeals';
 import type { Deal, DealUse } from '../../lib/api/generated/endpoints';
+import { AdminDealFormScreen } from '../../screens/deals/AdminDealFormScreen';
+import { AdminDealsScreen } from '../../screens/deals/AdminDealsScreen';
 import { DealCodeScreen } from '../../screens/deals/DealCodeScreen';
 import { DealsScreen } from '../../screens/deals/DealsScreen';
+import { StaffConfirmScreen } from '../../screens/staff/StaffConfirmScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type DealRoutes = {
@@ -16,4 +19,7 @@ export type DealRoutes = {
 export const dealScreens: ScreenDefinitions<DealRoutes> = {
   Deals: { component: DealsScreen, path: 'deals' },
   DealCode: { component: DealCodeScreen, slidesUp: true },
+  StaffConfirm: { component: StaffConfirmScreen },
+  AdminDeals: { component: AdminDealsScreen },
+  AdminDealForm: { component: AdminDealFormScreen, slidesUp: true },
 };
