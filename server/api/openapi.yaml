@@ -729,7 +729,7 @@ paths:
     get:
       operationId: listWaitingPickups
       summary: The orders that are ready for pickup at the caller's brewery, oldest first.
-      tags: [confirmations, orders]
+      tags: [confirmations, adminOrders]
       x-roles: [staff]
       parameters:
         - $ref: '#/components/parameters/Cursor'
