@@ -1,4 +1,5 @@
 import type { RecordedFix } from '../../lib/api/generated/endpoints';
+import { AdminStampReviewsScreen } from '../../screens/stampReviews/AdminStampReviewsScreen';
 import { RequestStampReviewScreen } from '../../screens/stampReviews/RequestStampReviewScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
@@ -10,4 +11,5 @@ export type StampReviewRoutes = {
 
 export const stampReviewScreens: ScreenDefinitions<StampReviewRoutes> = {
   RequestStampReview: { component: RequestStampReviewScreen, slidesUp: true },
+  AdminStampReviews: { component: AdminStampReviewsScreen },
 };

@@ -1,0 +1,47 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import Gift from 'lucide-react-native/icons/gift';
+import { useTranslation } from 'react-i18next';
+import type { AdminSummary } from '../../lib/api/generated/endpoints';
+import { useAppNavigation } from '../../navigation/appNavigation';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Surface } from '../common/Surface';
+
+/** Says what a new programme lacks. It renders nothing once there are breweries and a prize. */
+export function FirstSteps({ summary }: { summary: AdminSummary }) {
+  const { t } = useTranslation('admin');
+  const navigation = useAppNavigation();
+  if (summary.breweryCount === 0) {
+    return (
+      <Surface variant="brand" padding="xl">
+        <AppText variant="heading" role="heading">
+          {t('firstSteps.title')}
+        </AppText>
+        <AppText variant="bodySmall" color="textMuted">
+          {t('firstSteps.message')}
+        </AppText>
+        <Button
+          label={t('firstSteps.import')}
+          icon={FileUp}
+          onPress={() => navigation.navigate('AdminImport')}
+        />
+        <Button
+          label={t('firstSteps.add')}
+          variant="outline"
+          onPress={() => navigation.navigate('AdminBreweryForm')}
+        />
+      </Surface>
+    );
+  }
+  if (summary.prizeCount === 0) {
+    const action = {
+      label: t('firstSteps.prizeAction'),
+      onPress: () => navigation.navigate('AdminPrizeForm'),
+    };
+    return (
+      <Banner tone="primary" icon={Gift} message={t('firstSteps.prizeMessage')} action={action} />
+    );
+  }
+  return null;
+}

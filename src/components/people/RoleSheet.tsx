@@ -1,0 +1,69 @@
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { constraints } from '../../lib/api/generated/constraints';
+import { useUpdateUserMutation, type User } from '../../lib/api/generated/endpoints';
+import { useAppNavigation } from '../../navigation/appNavigation';
+import { AppText } from '../common/AppText';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Sheet } from '../common/Sheet';
+import { useToast } from '../common/ToastProvider';
+import { BreweryField } from '../form/BreweryField';
+import { FormFooter } from '../form/FormFooter';
+
+export function RoleSheet({ user, onClose }: { user: User; onClose(): void }) {
+  const { t } = useTranslation(['admin', 'common']);
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const isOwnAccount = useCurrentUser().id === user.id;
+  const [updateUser] = useUpdateUserMutation();
+  const form = useForm({
+    defaultValues: { role: user.role, staffBreweryId: user.staffBreweryId ?? '' },
+  });
+  const role = form.watch('role');
+
+  const submission = useFormSubmit(form, async ({ staffBreweryId }) => {
+    await updateUser({
+      id: user.id,
+      body: role === 'staff' ? { role, staffBreweryId } : { role },
+    }).unwrap();
+    showToast({ message: t('person.roleSaved') });
+    onClose();
+    if (isOwnAccount && role !== 'admin') {
+      navigation.popTo('Tabs', { screen: 'Profile' });
+    }
+  });
+
+  return (
+    <Sheet
+      title={t('person.role')}
+      onClose={onClose}
+      footer={<FormFooter submission={submission} label={t('person.saveRole')} />}
+    >
+      <SegmentedControl
+        options={constraints.Role.enum.map(value => ({ value, label: t(`roles.${value}`) }))}
+        value={role}
+        onChange={value => form.setValue('role', value)}
+      />
+      <AppText variant="bodySmall" color="textMuted">
+        {t(`roleHints.${role}`)}
+      </AppText>
+      {role === 'staff' && (
+        <Controller
+          control={form.control}
+          name="staffBreweryId"
+          rules={{ required: t('common:validation.required') }}
+          render={({ field, fieldState }) => (
+            <BreweryField
+              label={t('person.brewery')}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}

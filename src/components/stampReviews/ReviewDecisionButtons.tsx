@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import {
+  useDecideStampReviewMutation,
+  type QueuedStampReview,
+} from '../../lib/api/generated/endpoints';
+import { Button } from '../common/Button';
+import { useConfirm } from '../common/ConfirmProvider';
+import { Row } from '../common/Layout';
+import { useToast } from '../common/ToastProvider';
+
+export function ReviewDecisionButtons({
+  item,
+  onDecided,
+}: {
+  item: QueuedStampReview;
+  onDecided(): void;
+}) {
+  const { t } = useTranslation('stampReviews');
+  const askConfirmation = useConfirm();
+  const showToast = useToast();
+  const [decideReview] = useDecideStampReviewMutation();
+  const names = { name: item.user.displayName, brewery: item.brewery.name };
+
+  async function saveDecision(isApproved: boolean) {
+    await decideReview({ id: item.id, body: { isApproved } }).unwrap();
+    showToast({ message: t(isApproved ? 'queue.approved' : 'queue.declined', names) });
+    onDecided();
+  }
+
+  const [approveReview, isApproving] = useAsyncAction(() => saveDecision(true));
+  const [declineReview, isDeclining] = useAsyncAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('queue.declineTitle'),
+      message: t('queue.declineMessage', names),
+      confirmLabel: t('queue.declineConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveDecision(false);
+    }
+  });
+
+  return (
+    <Row wrap>
+      <Button
+        label={t('queue.decline')}
+        variant="danger"
+        isBusy={isDeclining}
+        isDisabled={isApproving}
+        onPress={declineReview}
+        style={styles.button}
+      />
+      <Button
+        label={t('queue.approve')}
+        icon={Check}
+        isBusy={isApproving}
+        isDisabled={isDeclining}
+        onPress={approveReview}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,44 @@
+import Award from 'lucide-react-native/icons/award';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CatalogFrame } from '../../components/admin/CatalogFrame';
+import { BadgeArtwork } from '../../components/artwork/BadgeArtwork';
+import { EmptyView } from '../../components/common/EmptyView';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { useListAdminBadgesQuery, type Badge } from '../../lib/api/generated/endpoints';
+import { useAppNavigation } from '../../navigation/appNavigation';
+
+export function AdminBadgesScreen() {
+  const { t } = useTranslation('admin');
+  const navigation = useAppNavigation();
+  const query = useListAdminBadgesQuery();
+  return (
+    <CatalogFrame<Badge>
+      title={t('sections.AdminBadges')}
+      searchPlaceholder={t('badges.search')}
+      createLabel={t('badges.create')}
+      onCreate={() => navigation.navigate('AdminBadgeForm')}
+      query={query}
+      isArchived={badge => badge.archived}
+      getSearchText={badge => badge.name}
+      renderItem={badge => (
+        <ListGroup>
+          <ListRow
+            leading={
+              <View aria-hidden>
+                <BadgeArtwork badge={badge} size={52} />
+              </View>
+            }
+            title={badge.name}
+            description={t('badges.stamps', { count: badge.threshold })}
+            onPress={() => navigation.navigate('AdminBadgeForm', { badgeId: badge.id })}
+          />
+        </ListGroup>
+      )}
+      emptyView={
+        <EmptyView icon={Award} title={t('badges.emptyTitle')} message={t('badges.emptyMessage')} />
+      }
+    />
+  );
+}
