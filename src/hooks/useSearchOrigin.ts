@@ -76,7 +76,8 @@ export function useSearchOrigin() {
     /** Set when `position` is a city or ZIP. */
     locality,
     devicePosition,
-    fix,
+    /** The exact position. It is absent once the watch has failed, because it may be old. */
+    fix: device.failure ? undefined : fix,
     locationStatus,
     requestPermission: device.requestPermission,
     restartWatch: device.restartWatch,

@@ -1,4 +1,5 @@
 import type Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -14,16 +15,18 @@ interface IconProps {
 }
 
 /** A decorative Lucide icon in a theme color. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', strokeWidth, isFilled }: IconProps) {
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Glyph
-        size={size}
-        color={colors[color]}
-        fill={isFilled ? colors[color] : 'none'}
-        strokeWidth={strokeWidth}
-      />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({ icon: Glyph, size = 20, color = 'text', strokeWidth, isFilled }: IconProps) => {
+    const { colors } = useTheme();
+    return (
+      <View aria-hidden>
+        <Glyph
+          size={size}
+          color={colors[color]}
+          fill={isFilled ? colors[color] : 'none'}
+          strokeWidth={strokeWidth}
+        />
+      </View>
+    );
+  },
+);

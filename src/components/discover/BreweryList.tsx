@@ -22,6 +22,9 @@ interface BreweryListProps extends SearchResultsProps {
   query: QueryState<BreweryDirectory>;
 }
 
+/** Each keystroke renders every mounted row, so few are kept off screen. */
+const drawDistancePixels = 100;
+
 function renderMatch({ brewery, distanceMeters }: BreweryMatch) {
   return <BreweryRow brewery={brewery} distanceMeters={distanceMeters} />;
 }
@@ -39,6 +42,7 @@ export function BreweryList(props: BreweryListProps) {
       query={query}
       items={matches}
       renderItem={renderMatch}
+      drawDistance={drawDistancePixels}
       emptyView={<EmptyResults {...props} />}
       header={
         query.data && (

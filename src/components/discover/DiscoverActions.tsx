@@ -2,6 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import TagIcon from 'lucide-react-native/icons/tag';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -20,7 +21,7 @@ interface DiscoverActionsProps {
   onViewChange(view: ViewName): void;
 }
 
-export function DiscoverActions({ view, onViewChange }: DiscoverActionsProps) {
+export const DiscoverActions = memo(({ view, onViewChange }: DiscoverActionsProps) => {
   const { t } = useTranslation('discover');
   const navigation = useAppNavigation();
   const isStaff = useCurrentUser().role === 'staff';
@@ -61,4 +62,4 @@ export function DiscoverActions({ view, onViewChange }: DiscoverActionsProps) {
       )}
     </>
   );
-}
+});

@@ -49,7 +49,9 @@ function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHour
           <AppText variant="caption" color="textMuted">
             {t(`here.${isJustStamped ? 'justStamped' : visitKind}`)}
           </AppText>
-          <AppText variant="subheading">{brewery.name}</AppText>
+          <AppText variant="subheading" numberOfLines={2}>
+            {brewery.name}
+          </AppText>
         </Column>
         {isJustStamped ? (
           <StampedMark />

@@ -13,7 +13,7 @@ import { Touchable } from '../common/Touchable';
 import { useFieldStyles } from '../form/FieldFrame';
 import { SearchField } from '../form/SearchField';
 import { LocalityPickerSheet } from './LocalityPickerSheet';
-import { filterNames, type FilterName, type SearchCriteria } from './useBrewerySearch';
+import type { FilterName, SearchCriteria } from './useBrewerySearch';
 import { useNearMeAction } from './useNearMeAction';
 
 interface SearchControlsProps {
@@ -34,6 +34,16 @@ export function SearchControls({ criteria, origin, onChange }: SearchControlsPro
     onChange({ ...criteria, filters });
   }
 
+  function renderFilterChip(name: FilterName) {
+    return (
+      <Chip
+        label={t(`filters.${name}`)}
+        isSelected={criteria.filters.includes(name)}
+        onPress={() => toggleFilter(name)}
+      />
+    );
+  }
+
   return (
     <Column gap="sm">
       <Row align="stretch">
@@ -46,15 +56,11 @@ export function SearchControls({ criteria, origin, onChange }: SearchControlsPro
         <OriginField origin={origin} />
       </Row>
       <ChipRow>
-        {filterNames.map(name => (
-          <Chip
-            key={name}
-            label={t(`filters.${name}`)}
-            isSelected={criteria.filters.includes(name)}
-            onPress={() => toggleFilter(name)}
-          />
-        ))}
+        {renderFilterChip('openNow')}
+        {renderFilterChip('notStamped')}
+        {renderFilterChip('hasDeal')}
         <Chip kind="action" label={t('trip.title')} onPress={() => navigation.navigate('Trip')} />
+        {renderFilterChip('saved')}
       </ChipRow>
     </Column>
   );

@@ -9,8 +9,7 @@ import { getMinuteOfWeek, hasListedHours, isOpenAt } from '../../utils/openingHo
 import { createSearchMatcher, normalizeForSearch } from '../../utils/text';
 import { millisecondsPerMinute } from '../../utils/timeZone';
 
-export const filterNames = ['openNow', 'notStamped', 'hasDeal', 'saved'] as const;
-export type FilterName = (typeof filterNames)[number];
+export type FilterName = 'openNow' | 'notStamped' | 'hasDeal' | 'saved';
 
 export interface SearchCriteria {
   text: string;

@@ -13,7 +13,7 @@ export interface MapCluster {
 }
 
 const tileSizePixels = 256;
-const clusterRadiusPixels = 44;
+const clusterRadiusPixels = 38;
 const minZoom = 2;
 const maxZoom = 18;
 /** Pins extend this fraction of the viewport beyond each edge, so a short pan needs no new ones. */
