@@ -13,7 +13,7 @@ import type { EditableTrailList } from '../../store/trailEditsSlice';
 import { maxStopCount, maxTrailCount, toTrailStop } from '../../utils/trailStops';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { Column } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { SectionHeading } from '../common/SectionHeading';
@@ -74,7 +74,14 @@ export function NewTrailForm({
         <Banner message={t('limits.stopsTruncated', { count: maxStopCount })} />
       )}
       <TrailFields form={form} list={list} />
-      <SectionHeading title={t('form.stops')} />
+      <Row justify="space-between" wrap>
+        <SectionHeading title={t('form.stops')} />
+        <AddStopButton
+          stops={stops}
+          variant="outline"
+          onAdd={brewery => setEditedBreweryIds([...breweryIds, brewery.id])}
+        />
+      </Row>
       {stops.length > 0 ? (
         <TrailOverview stops={stops} />
       ) : (
@@ -94,11 +101,6 @@ export function NewTrailForm({
             />
           </StopRow>
         ))}
-        <AddStopButton
-          stops={stops}
-          variant="outline"
-          onAdd={brewery => setEditedBreweryIds([...breweryIds, brewery.id])}
-        />
       </Column>
     </ScreenFrame>
   );
