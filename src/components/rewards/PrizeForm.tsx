@@ -13,11 +13,11 @@ import {
 } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { useServices } from '../../services/ServicesContext';
+import { ArchiveToggleButton } from '../admin/ArchiveToggleButton';
 import { Banner } from '../common/Banner';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { useToast } from '../common/ToastProvider';
 import { FormFooter } from '../form/FormFooter';
-import { PrizeArchiveButton } from './PrizeArchiveButton';
 import { PrizeFields } from './PrizeFields';
 import { buildPrizeFormValues, toPrizeBody, type PrizeFormValues } from './prizeFormValues';
 
@@ -72,7 +72,14 @@ export function PrizeForm({ prize }: { prize?: Prize }) {
     >
       {prize?.active === false && <Banner icon={Archive} message={t('prizeForm.archivedNotice')} />}
       <PrizeFields form={form} onUploadingChange={setIsUploading} />
-      {prize && <PrizeArchiveButton prize={prize} />}
+      {prize && (
+        <ArchiveToggleButton
+          entityName={prize.title}
+          isArchived={!prize.active}
+          archiveMessage={t('prizeForm.archiveMessage')}
+          onChange={archived => updatePrize({ id: prize.id, body: { active: !archived } }).unwrap()}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -79,8 +79,8 @@ describe('the prize form', () => {
     const app = await openAdminScreen('AdminPrizes');
     await pressButton(/Sticker pack/);
 
-    await pressButton('Archive prize');
     await pressButton('Archive');
+    await pressButton('Yes, archive');
 
     expect(app.api.prize.prizes[0].active).toBe(false);
   });
@@ -88,10 +88,10 @@ describe('the prize form', () => {
   it('restores an archived prize', async () => {
     const app = await openAdminScreen('AdminPrizes');
     await pressButton(/Sticker pack/);
-    await pressButton('Archive prize');
     await pressButton('Archive');
+    await pressButton('Yes, archive');
 
-    await pressButton('Restore prize');
+    await pressButton('Restore');
 
     expect(app.api.prize.prizes[0].active).toBe(true);
   });
