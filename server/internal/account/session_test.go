@@ -116,3 +116,12 @@ func TestAuthentication_Answers503WhenTheDatabaseFails(t *testing.T) {
 	assert.Equal(t, http.StatusServiceUnavailable, visitor.Get("/me").Status)
 	assert.Equal(t, http.StatusServiceUnavailable, refreshSession(env, visitor.RefreshToken).Status)
 }
+
+func TestRefreshToken_IsStoredOnlyAsAHash(t *testing.T) {
+	env := apptest.Start(t)
+
+	refreshToken := env.CreateVisitor().RefreshToken
+
+	assert.Empty(t, findTablesContaining(env, refreshToken))
+	assert.True(t, apptest.QueryValue[bool](env, "SELECT issued_token_hash = sha256($1) FROM sessions", []byte(refreshToken)))
+}
