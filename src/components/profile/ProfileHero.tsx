@@ -1,18 +1,24 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { User } from '../../lib/api/generated/endpoints';
+import { spacing } from '../../styles/metrics';
 import { formatDate } from '../../utils/dateFormat';
+import { countCodePoints } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { IconButton } from '../common/IconButton';
-import { Column, Row } from '../common/Layout';
+import { Button } from '../common/Button';
+import { Divider } from '../common/Divider';
+import { Column, layoutStyles, Row } from '../common/Layout';
 import { Surface } from '../common/Surface';
 import { AvatarRing } from './AvatarRing';
 
 const avatarSize = 58;
+const maxLargeNameLength = 12;
 
 export function ProfileHero({ user, onEdit }: { user: User; onEdit(): void }) {
   const { t } = useTranslation('profile');
+  const isLongName = countCodePoints(user.displayName) > maxLargeNameLength;
   return (
     <Surface variant="brand" testID="profile-hero-surface">
       <Row gap="md">
@@ -20,18 +26,30 @@ export function ProfileHero({ user, onEdit }: { user: User; onEdit(): void }) {
           <Avatar name={user.displayName} url={user.avatarUrl} size={avatarSize} />
         </AvatarRing>
         <Column gap="xxs" fill>
-          <AppText variant="heading" numberOfLines={2}>
-            {user.displayName}
-          </AppText>
+          <AppText variant={isLongName ? 'subheading' : 'heading'}>{user.displayName}</AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </AppText>
-          <AppText variant="caption" color="pointsText">
-            {t('memberSince', { date: formatDate(user.createdAt) })}
-          </AppText>
         </Column>
-        <IconButton icon={Pencil} label={t('edit.title')} color="primary" onPress={onEdit} />
+      </Row>
+      <Divider />
+      <Row style={styles.actionRow}>
+        <AppText variant="caption" color="pointsText" style={layoutStyles.fill}>
+          {t('memberSince', { date: formatDate(user.createdAt) })}
+        </AppText>
+        <Button
+          icon={Pencil}
+          label={t('edit.title')}
+          variant="text"
+          size="small"
+          onPress={onEdit}
+        />
       </Row>
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target extends into the surface's padding.
+  actionRow: { marginTop: -spacing.sm, marginRight: -spacing.sm, marginBottom: -spacing.md },
+});
