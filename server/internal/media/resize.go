@@ -23,10 +23,10 @@ const (
 	// or five from a 12-megapixel camera.
 	maxConcurrentPixels = 64_000_000
 	// minPixelCost limits the number of small decodes that compete with requests for the CPU.
-	minPixelCost      = 8_000_000
-	largePixelCount   = 24_000_000
-	decodeWaitTimeout = 8 * time.Second
-	decodeRetryDelay  = 10 * time.Second
+	minPixelCost             = 8_000_000
+	largePixelCount          = 24_000_000
+	defaultDecodeWaitTimeout = 8 * time.Second
+	decodeRetryDelay         = 10 * time.Second
 )
 
 var (
@@ -43,7 +43,7 @@ func (s *Service) createRenditions(ctx context.Context, file io.ReaderAt) (map[R
 		return nil, err
 	}
 
-	waitContext, cancel := context.WithTimeout(ctx, decodeWaitTimeout)
+	waitContext, cancel := context.WithTimeout(ctx, s.decodeWaitTimeout)
 	defer cancel()
 	pixelCost := max(pixelCount, minPixelCost)
 	if s.pixelBudget.Acquire(waitContext, pixelCost) != nil {

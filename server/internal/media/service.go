@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"path"
+	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
@@ -24,17 +25,20 @@ type Service struct {
 	directory   string
 	urlPrefix   string
 	pixelBudget *semaphore.Weighted
+	// decodeWaitTimeout bounds the wait for pixelBudget.
+	decodeWaitTimeout time.Duration
 }
 
 // NewService returns a Service that stores files in directory and builds URLs under publicURL.
 func NewService(db *database.DB, clock clock.Clock, logger *slog.Logger, directory, publicURL string) *Service {
 	return &Service{
-		db:          db,
-		clock:       clock,
-		logger:      logger,
-		directory:   directory,
-		urlPrefix:   publicURL + "/media/",
-		pixelBudget: semaphore.NewWeighted(maxConcurrentPixels),
+		db:                db,
+		clock:             clock,
+		logger:            logger,
+		directory:         directory,
+		urlPrefix:         publicURL + "/media/",
+		pixelBudget:       semaphore.NewWeighted(maxConcurrentPixels),
+		decodeWaitTimeout: defaultDecodeWaitTimeout,
 	}
 }
 
