@@ -12,7 +12,7 @@ import {
   type,
   type Infer,
 } from 'superstruct';
-import type { CheckInOutcome } from '../lib/api/generated/endpoints';
+import type { CheckInOutcome, RecordedFix } from '../lib/api/generated/endpoints';
 
 const timestampSchema = refine(string(), 'timestamp', text => !Number.isNaN(Date.parse(text)));
 
@@ -64,6 +64,10 @@ export const queueEntrySchema = type({
 
 export type QueueEntry = Infer<typeof queueEntrySchema>;
 export type CheckInRefusal = Infer<typeof refusalSchema>;
+
+export function toRecordedFix({ lat, lng, accuracyM, isMocked }: QueueEntry['fix']): RecordedFix {
+  return { lat, lng, accuracyM, isLocationMocked: isMocked };
+}
 
 export function isPending(entry: QueueEntry): boolean {
   return !entry.outcome && !entry.refusal;

@@ -5,17 +5,14 @@ import { selectIsEntryUnsaved } from '../store/checkInQueueSlice';
 import { selectUserId } from '../store/sessionSlice';
 import type { AppThunk } from '../store/store';
 import { releasePhoto, saveEntry, updateEntry } from './checkInQueue';
-import { outcomeSchema, refusalSchema, type QueueEntry } from './queueEntry';
+import { outcomeSchema, refusalSchema, toRecordedFix, type QueueEntry } from './queueEntry';
 import { cancelQueueReminder } from './queueReminder';
 
 function buildRequestBody({ id, brewery, fix, capturedAt, note }: QueueEntry): NewCheckIn {
   return {
     id,
     breweryId: brewery.id,
-    lat: fix.lat,
-    lng: fix.lng,
-    accuracyM: fix.accuracyM,
-    isLocationMocked: fix.isMocked,
+    ...toRecordedFix(fix),
     capturedAt,
     sentAt: new Date().toISOString(),
     note,

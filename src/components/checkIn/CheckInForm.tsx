@@ -16,6 +16,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { FormFooter } from '../form/FormFooter';
 import { FormTextField } from '../form/FormTextField';
+import { AskForReviewButton } from './AskForReviewButton';
 import { CheckInPhotoField } from './CheckInPhotoField';
 import { CheckInResult } from './CheckInResult';
 import { LocationProblemView } from './LocationProblemView';
@@ -71,6 +72,7 @@ export function CheckInForm({ brewery, rules }: { brewery: Brewery; rules: Check
       ) : (
         <RangeIndicator brewery={brewery} rules={rules} fix={position.fix} />
       )}
+      {position.problem === 'timeout' && <AskForReviewButton breweryId={brewery.id} />}
       <CheckInPhotoField photo={photo} onChange={setPhoto} />
       <FormTextField
         form={form}

@@ -14,7 +14,7 @@ interface CheckInPhotoFieldProps {
 }
 
 // A photo outside these ratios is letterboxed, so the preview always shows the whole crop.
-const minAspectRatio = 4 / 3;
+const minAspectRatio = 16 / 9;
 const maxAspectRatio = 3;
 
 function getPreviewAspectRatio({ width, height }: LocalPhoto): number {

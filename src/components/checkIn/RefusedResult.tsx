@@ -16,6 +16,7 @@ import { formatDistance } from '../../utils/distance';
 import { IconSeal } from '../artwork/IconSeal';
 import { Button } from '../common/Button';
 import { ScreenFrame } from '../common/ScreenFrame';
+import { AskForReviewButton } from './AskForReviewButton';
 import { CloseResultButton, ResultLayout } from './ResultLayout';
 
 const presentationByCode = {
@@ -26,6 +27,8 @@ const presentationByCode = {
   brewery_unavailable: { icon: DoorClosed, tone: 'points', canRetry: false },
   validation_failed: { icon: CircleAlert, tone: 'danger', canRetry: true },
 } as const;
+
+const reviewableCodes = ['distance_exceeded', 'low_accuracy', 'check_in_expired'];
 
 interface RefusedResultProps {
   entry: QueueEntry;
@@ -69,7 +72,11 @@ export function RefusedResult({ entry, refusal, onRetry }: RefusedResultProps) {
           accuracy: formatDistance(entry.fix.accuracyM),
           time: refusal.nextCheckInAt && formatDateTime(refusal.nextCheckInAt),
         })}
-      />
+      >
+        {reviewableCodes.includes(refusal.code) && (
+          <AskForReviewButton breweryId={entry.brewery.id} refusedEntry={entry} />
+        )}
+      </ResultLayout>
     </ScreenFrame>
   );
 }

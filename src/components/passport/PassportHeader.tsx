@@ -6,6 +6,7 @@ import { usePendingCheckInCount } from '../../offline/usePendingCheckInCount';
 import { Banner } from '../common/Banner';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { WaitingStampReviews } from '../stampReviews/WaitingStampReviews';
 import { BadgeStrip } from './BadgeStrip';
 import { PassportLinks } from './PassportLinks';
 import { PassportSummary } from './PassportSummary';
@@ -42,6 +43,7 @@ export function PassportHeader({ passport, view, onChangeView }: PassportHeaderP
       {passport && (
         <>
           <PassportLinks />
+          <WaitingStampReviews />
           <BadgeStrip passport={passport} />
           <SegmentedControl
             options={sections.map(value => ({ value, label: t(`sections.${value}`) }))}

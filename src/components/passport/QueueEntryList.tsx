@@ -2,8 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Stamp from 'lucide-react-native/icons/stamp';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useListStampReviewsQuery } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { acknowledgeEntry } from '../../offline/checkInQueue';
 import { describeEntryStatus } from '../../offline/describeEntryStatus';
@@ -33,6 +35,17 @@ export function QueueEntryList() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const entries = useAppSelector(selectUnacknowledgedEntries);
+  const waitingReviews = useListStampReviewsQuery().data?.items;
+
+  // Asking for a review dismisses the refusal, because Passport lists the request in its place.
+  useEffect(() => {
+    for (const { id, refusal, brewery } of entries) {
+      if (refusal && waitingReviews?.some(review => review.breweryId === brewery.id)) {
+        dispatch(acknowledgeEntry(id));
+      }
+    }
+  }, [dispatch, entries, waitingReviews]);
+
   if (entries.length === 0) {
     return null;
   }
