@@ -47,6 +47,7 @@ export function createPassportResource(core: CoreRecords) {
 
   /** Records a check-in. The user's first at `breweryId` earns the stamp and its points. */
   function addStamp(user: User, breweryId: string, overrides: Partial<CheckIn> = {}): CheckIn {
+    const brewery = findOrRefuse(core.breweries, breweryId);
     const createdAt = new Date().toISOString();
     const isNewStamp = !listStamps(user).some(stamp => stamp.breweryId === breweryId);
     const checkIn = {
@@ -68,7 +69,7 @@ export function createPassportResource(core: CoreRecords) {
         userId: user.id,
         delta: stampPoints,
         reason: 'stamp',
-        subjectName: findOrRefuse(core.breweries, breweryId).name,
+        subjectName: brewery.name,
         createdAt,
       });
     }
