@@ -55,8 +55,8 @@ export function sendCheckIn(
       await dispatch(updateEntry(entry.id, withoutNote));
       return dispatch(sendCheckIn({ ...entry, ...withoutNote }, onEnded));
     }
-    await endEntry({ refusal: apiError });
     await dispatch(releasePhoto(entry));
+    await endEntry({ refusal: apiError });
     return undefined;
   };
 }

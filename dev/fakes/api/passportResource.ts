@@ -49,7 +49,9 @@ export function createPassportResource(core: CoreRecords) {
   function addStamp(user: User, breweryId: string, overrides: Partial<CheckIn> = {}): CheckIn {
     const brewery = findOrRefuse(core.breweries, breweryId);
     const createdAt = new Date().toISOString();
-    const isNewStamp = !listStamps(user).some(stamp => stamp.breweryId === breweryId);
+    const isNewStamp = !checkIns.some(
+      earlier => earlier.userId === user.id && earlier.breweryId === breweryId,
+    );
     const checkIn = {
       id: createUuid(),
       userId: user.id,

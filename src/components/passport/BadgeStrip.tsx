@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Passport } from '../../lib/api/generated/endpoints';
 import { screenMargin, spacing } from '../../styles/metrics';
 import { BadgeArtwork } from '../artwork/BadgeArtwork';
@@ -9,10 +9,16 @@ import { SectionHeading } from '../common/SectionHeading';
 import { Touchable } from '../common/Touchable';
 import { BadgeSheet } from './BadgeSheet';
 
+/** More badges than this scroll sideways. */
+const visibleBadgeCount = 6;
+const maxBadgeSize = 56;
+
 export function BadgeStrip({ passport: { badges, stampCount } }: { passport: Passport }) {
   const { t } = useTranslation(['passport', 'common']);
   const [openBadgeId, setOpenBadgeId] = useState<string>();
   const openBadge = badges.find(badge => badge.id === openBadgeId);
+  const stripWidth = useWindowDimensions().width - 2 * screenMargin;
+  const size = Math.min(maxBadgeSize, stripWidth / visibleBadgeCount - spacing.xs);
   if (badges.length === 0) {
     return null;
   }
@@ -34,7 +40,7 @@ export function BadgeStrip({ passport: { badges, stampCount } }: { passport: Pas
             })}
             onPress={() => setOpenBadgeId(badge.id)}
           >
-            <BadgeArtwork badge={badge} isLocked={!badge.earnedAt} size={56} />
+            <BadgeArtwork badge={badge} isLocked={!badge.earnedAt} size={size} />
           </Touchable>
         ))}
       </ScrollView>

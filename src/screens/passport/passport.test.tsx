@@ -58,7 +58,7 @@ describe('stamps', () => {
   it('renders only the stamps near the viewport out of 300', async () => {
     await openWithStamp((api, user) => {
       for (let index = 1; index < 300; index += 1) {
-        const brewery = buildBrewery({ name: `Brewery ${index}` });
+        const brewery = buildBrewery({ name: `Brewery ${index}`, lat: 32 });
         api.core.breweries.push(brewery);
         api.passport.addStamp(user, brewery.id);
       }
