@@ -2,14 +2,11 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyView } from '../../components/common/EmptyView';
-import { Icon } from '../../components/common/Icon';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { SectionHeading } from '../../components/common/SectionHeading';
-import { Surface } from '../../components/common/Surface';
 import { FormFooter } from '../../components/form/FormFooter';
+import { FormIntro } from '../../components/form/FormIntro';
 import { FormTextField } from '../../components/form/FormTextField';
 import { inputPresets } from '../../components/form/inputPresets';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
@@ -50,13 +47,7 @@ export function JoinStaffScreen() {
       title={t('joinStaff.title')}
       footer={<FormFooter submission={submission} label={t('joinStaff.submit')} />}
     >
-      <Surface variant="brand" gap="sm">
-        <Icon icon={KeyRound} size={28} color="highlight" />
-        <SectionHeading title={t('joinStaff.heading')} />
-        <AppText variant="bodySmall" color="textMuted">
-          {t('joinStaff.message')}
-        </AppText>
-      </Surface>
+      <FormIntro icon={KeyRound} title={t('joinStaff.heading')} message={t('joinStaff.message')} />
       <FormTextField
         form={form}
         name="code"
