@@ -2,7 +2,6 @@
 // modal, photo picker or share sheet while it is being dismissed.
 import {
   createContext,
-  Fragment,
   useContext,
   useEffect,
   useId,
@@ -43,8 +42,16 @@ export function OverlayHost({ children }: PropsWithChildren) {
       <View aria-hidden={entries.length > 0} collapsable={false} style={layoutStyles.fill}>
         {children}
       </View>
-      {entries.map(([id, overlay]) => (
-        <Fragment key={id}>{overlay}</Fragment>
+      {/* Screen readers get only the top overlay. Two modal siblings would hide each other. */}
+      {entries.map(([id, overlay], index) => (
+        <View
+          key={id}
+          aria-hidden={index < entries.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {overlay}
+        </View>
       ))}
     </SetOverlaysContext>
   );
