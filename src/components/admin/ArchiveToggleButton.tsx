@@ -21,7 +21,7 @@ export function ArchiveToggleButton({
   archiveMessage,
   onChange,
 }: ArchiveToggleButtonProps) {
-  const { t } = useTranslation('events', { keyPrefix: 'archiving' });
+  const { t } = useTranslation('common', { keyPrefix: 'archiving' });
   const askConfirmation = useConfirm();
   const showToast = useToast();
 

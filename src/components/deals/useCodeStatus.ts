@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useGetDealUseQuery } from '../../lib/api/deals';
 import { api, type DealUse } from '../../lib/api/generated/endpoints';
 import { selectIsSocketReady } from '../../store/connectivitySlice';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { countdownIntervalMs } from '../../utils/countdown';
 
 const fastPollIntervalMs = 3000;
@@ -11,6 +12,7 @@ const slowPollIntervalMs = 15_000;
 
 /** Follows a code until the server reports it confirmed or expired. */
 export function useCodeStatus({ id, expiresAt }: DealUse) {
+  const dispatch = useAppDispatch();
   const isSocketReady = useAppSelector(selectIsSocketReady);
   const serverStatus =
     api.endpoints.getDealUse.useQueryState({ id }).currentData?.status ?? 'issued';
@@ -23,6 +25,13 @@ export function useCodeStatus({ id, expiresAt }: DealUse) {
       refetchOnMountOrArgChange: true,
     },
   );
+
+  // A change that polling found has not reached the list of deals.
+  useEffect(() => {
+    if (serverStatus !== 'issued') {
+      dispatch(api.util.invalidateTags(['deals']));
+    }
+  }, [dispatch, serverStatus]);
 
   const remainingMs = Date.parse(expiresAt) - useServerNow(countdownIntervalMs);
   const status = serverStatus === 'issued' && remainingMs <= 0 ? 'expired' : serverStatus;

@@ -43,7 +43,7 @@ function getDurationMs(from: WallClockTime, to: WallClockTime): number {
 
 /** The start and end pickers of the enclosing `FormProvider`, whose values extend `PeriodValues`. */
 export function PeriodFields({ timeZone }: { timeZone: TimeZone }) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation();
   const start = useController<PeriodValues, 'startsAt'>({
     name: 'startsAt',
     rules: { deps: 'endsAt' },

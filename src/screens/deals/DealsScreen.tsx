@@ -39,6 +39,8 @@ export function DealsScreen() {
     <ScreenFrame title={t('title')} layout="fixed">
       <OfflineBanner message={t('offline')} />
       <QueryList
+        // A new order starts the list again from the top.
+        key={orderText}
         query={directoryQuery.data ? query : directoryQuery}
         items={items}
         header={
