@@ -38,17 +38,28 @@ func (s *Service) ConfirmCode(ctx context.Context, request Request) (CodeDetails
 		if err := tx.LockConfirmationID(ctx, request.ID); err != nil {
 			return CodeDetails{}, fmt.Errorf("lock confirmation_id=%s: %w", request.ID, err)
 		}
-		confirmedCode, err := tx.GetCodeByConfirmationID(ctx, sqlcgen.GetCodeByConfirmationIDParams{
-			StaffID: request.StaffID, ConfirmationID: request.ID,
-		})
-		if database.IsNoRows(err) {
-			return s.consumeCode(ctx, tx, request)
+		if replay, isReplay, err := findReplay(ctx, tx.Queries, request); isReplay || err != nil {
+			return replay, err
 		}
-		if err != nil {
-			return CodeDetails{}, fmt.Errorf("get confirmation_id=%s: %w", request.ID, err)
-		}
-		return loadCodeDetails(ctx, tx.Queries, confirmedCode)
+		return s.consumeCode(ctx, tx, request)
 	})
+}
+
+// FindReplay returns what the staff member has already confirmed under request.ID, if anything.
+func (s *Service) FindReplay(ctx context.Context, request Request) (details CodeDetails, isReplay bool, err error) {
+	return findReplay(ctx, s.DB.Queries, request)
+}
+
+func findReplay(ctx context.Context, queries *sqlcgen.Queries, request Request) (CodeDetails, bool, error) {
+	code, err := queries.GetCodeByConfirmationID(ctx, sqlcgen.GetCodeByConfirmationIDParams{StaffID: request.StaffID, ConfirmationID: request.ID})
+	if database.IsNoRows(err) {
+		return CodeDetails{}, false, nil
+	}
+	if err != nil {
+		return CodeDetails{}, false, fmt.Errorf("get confirmation_id=%s: %w", request.ID, err)
+	}
+	details, err := loadCodeDetails(ctx, queries, code)
+	return details, true, err
 }
 
 func (s *Service) consumeCode(ctx context.Context, tx *database.Tx, request Request) (CodeDetails, error) {

@@ -141,6 +141,17 @@ func TestConfirmCode_ReplaysFirstOutcomeAfterExpiry(t *testing.T) {
 	assert.Equal(t, apptest.StartTime, replay.ConfirmedAt.UTC())
 }
 
+func TestConfirmCode_ReplaysWhileRateLimited(t *testing.T) {
+	f := startFixture(t)
+	request := api.CodeConfirmation{Code: f.dealUse.Code, ID: new(uuid.New())}
+	f.staff.Post("/confirm", request).RequireSuccess()
+	for range 20 {
+		f.staff.LookUpCode("000000")
+	}
+
+	assert.Equal(t, "ok", f.staff.Post("/confirm", request).GetOutcome())
+}
+
 func TestConfirmCode_DoesNotReplayAnotherCallersID(t *testing.T) {
 	f := startFixture(t)
 	request := api.CodeConfirmation{Code: f.dealUse.Code, ID: new(uuid.New())}

@@ -23,10 +23,15 @@ func (s *server) LookUpCode(ctx context.Context, request api.LookUpCodeRequestOb
 
 func (s *server) ConfirmCode(ctx context.Context, request api.ConfirmCodeRequestObject) (api.ConfirmCodeResponseObject, error) {
 	staff := getCaller(ctx)
+	confirmationRequest := confirmation.Request{
+		ID: optional.GetOr(request.Body.ID, uuid.New()), StaffID: staff.UserID, BreweryID: *staff.StaffBreweryID, TypedCode: request.Body.Code,
+	}
+	// A replay precedes every other rule, the limit on guesses included.
+	if replay, isReplay, err := s.Confirmations.FindReplay(ctx, confirmationRequest); isReplay || err != nil {
+		return api.ConfirmCode200JSONResponse(s.toCodeDetails(replay)), err
+	}
 	details, err := s.limitCodeGuesses(ctx, func() (confirmation.CodeDetails, error) {
-		return s.Confirmations.ConfirmCode(ctx, confirmation.Request{
-			ID: optional.GetOr(request.Body.ID, uuid.New()), StaffID: staff.UserID, BreweryID: *staff.StaffBreweryID, TypedCode: request.Body.Code,
-		})
+		return s.Confirmations.ConfirmCode(ctx, confirmationRequest)
 	})
 	return api.ConfirmCode200JSONResponse(details), err
 }
