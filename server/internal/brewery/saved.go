@@ -29,8 +29,11 @@ func (s *Service) AddSavedBrewery(ctx context.Context, userID, breweryID uuid.UU
 	})
 }
 
-// RemoveSavedBrewery is idempotent.
+// RemoveSavedBrewery is idempotent. It fails with a no-rows error for an unknown breweryID.
 func (s *Service) RemoveSavedBrewery(ctx context.Context, userID, breweryID uuid.UUID) error {
+	if _, err := s.DB.GetBrewery(ctx, breweryID); err != nil {
+		return fmt.Errorf("read brewery_id=%s: %w", breweryID, err)
+	}
 	if err := s.DB.RemoveSavedBrewery(ctx, sqlcgen.RemoveSavedBreweryParams{UserID: userID, BreweryID: breweryID}); err != nil {
 		return fmt.Errorf("delete saved brewery_id=%s: %w", breweryID, err)
 	}

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
 	"slices"
 	"sync"
@@ -26,7 +27,8 @@ type operation struct {
 	route         *routers.Route
 	acceptsToken  bool
 	requiresToken bool
-	hasJSONBody   bool
+	// bodySchema is nil unless the operation takes JSON.
+	bodySchema *openapi3.Schema
 
 	Roles        []sqlcgen.UserRole `json:"x-roles"`
 	RateLimit    int                `json:"x-rate-limit"`
@@ -35,7 +37,7 @@ type operation struct {
 
 // loadOperations returns the operations by "METHOD /path/{parameter}".
 var loadOperations = sync.OnceValues(func() (map[string]*operation, error) {
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateID))
 	openapi3.DefineStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateTimestamp))
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	if err != nil {
@@ -62,13 +64,14 @@ func parseOperation(route *routers.Route) (*operation, error) {
 		security = *route.Operation.Security
 	}
 	isAnonymous := func(requirement openapi3.SecurityRequirement) bool { return len(requirement) == 0 }
-	requestBody := route.Operation.RequestBody
 	parsed := &operation{
 		route:         route,
 		acceptsToken:  len(security) > 0,
 		requiresToken: len(security) > 0 && !slices.ContainsFunc(security, isAnonymous),
-		hasJSONBody:   requestBody != nil && requestBody.Value.Content["application/json"] != nil,
 		MaxBodyBytes:  defaultMaxBodyBytes,
+	}
+	if body := route.Operation.RequestBody; body != nil && body.Value.Content["application/json"] != nil {
+		parsed.bodySchema = body.Value.Content["application/json"].Schema.Value
 	}
 	extensions, err := json.Marshal(route.Operation.Extensions)
 	if err != nil {
@@ -83,8 +86,17 @@ func validateTimestamp(text string) error {
 	if err != nil {
 		return err
 	}
-	if year := timestamp.Year(); year < minTimestampYear || year > maxTimestampYear {
+	if year := timestamp.UTC().Year(); year < minTimestampYear || year > maxTimestampYear {
 		return fmt.Errorf("year=%d is outside %d..%d", year, minTimestampYear, maxTimestampYear)
 	}
 	return nil
+}
+
+// validateID refuses the nil UUID, which the server uses to mean "none".
+func validateID(text string) error {
+	id, err := uuid.Parse(text)
+	if err == nil && id == uuid.Nil {
+		return errors.New("the nil UUID is not an ID")
+	}
+	return err
 }

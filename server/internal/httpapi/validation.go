@@ -8,7 +8,6 @@ import (
 	"io"
 	"net/http"
 	"net/url"
-	"regexp"
 	"strings"
 	"unicode/utf8"
 
@@ -17,31 +16,48 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"brewerycheck.org/server/internal/apperror"
+	"brewerycheck.org/server/internal/optional"
 )
 
 var (
-	// nulEscapePattern matches \u0000 unless its backslash is itself escaped.
-	nulEscapePattern = regexp.MustCompile(`[^\\](\\\\)*\\u0000`)
-
-	errUnstorableText = apperror.ErrValidationFailed.WithMessage("That text has a character we can’t save")
+	errUnreadableRequest = apperror.ErrValidationFailed.WithMessage("We couldn’t read that request")
+	errUnstorableText    = apperror.ErrValidationFailed.WithMessage("That text has a character we can’t save")
 )
 
 // validateRequest checks the parameters and a JSON body. A multipart body is left to its handler,
 // so that it is not buffered.
 func validateRequest(r *http.Request, operation *operation) error {
-	if err := rejectUnstorableText(r, operation); err != nil {
+	if err := validateParameters(r, operation); err != nil || operation.bodySchema == nil {
 		return err
+	}
+	body, err := io.ReadAll(r.Body)
+	if err != nil {
+		return fmt.Errorf("%w: %w", apperror.ErrBodyIncomplete, err)
+	}
+	if len(body) == 0 && !operation.route.Operation.RequestBody.Value.Required {
+		body = []byte("{}")
+	}
+	body, err = validateBody(body, operation.bodySchema)
+	r.Body = io.NopCloser(bytes.NewReader(body))
+	return err
+}
+
+func validateParameters(r *http.Request, operation *operation) error {
+	// PostgreSQL's text type holds neither NUL nor invalid UTF-8.
+	query, err := url.QueryUnescape(r.URL.RawQuery)
+	if urlText := r.URL.Path + query; err != nil || strings.ContainsRune(urlText, 0) || !utf8.ValidString(urlText) {
+		return errUnstorableText
 	}
 	urlParameters := chi.RouteContext(r.Context()).URLParams
 	pathParameters := make(map[string]string, len(urlParameters.Keys))
 	for index, name := range urlParameters.Keys {
 		pathParameters[name] = urlParameters.Values[index]
 	}
-	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
+	err = openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
 		Request:    r,
 		PathParams: pathParameters,
 		Route:      operation.route,
-		Options:    &openapi3filter.Options{ExcludeRequestBody: !operation.hasJSONBody, SkipSettingDefaults: true},
+		Options:    &openapi3filter.Options{ExcludeRequestBody: true, SkipSettingDefaults: true},
 	})
 	if err != nil {
 		return toValidationError(err)
@@ -49,24 +65,49 @@ func validateRequest(r *http.Request, operation *operation) error {
 	return nil
 }
 
-// rejectUnstorableText refuses NUL and invalid UTF-8, which PostgreSQL's text type cannot hold.
-func rejectUnstorableText(r *http.Request, operation *operation) error {
-	query, err := url.QueryUnescape(r.URL.RawQuery)
-	if urlText := r.URL.Path + query; err != nil || strings.ContainsRune(urlText, 0) || !utf8.ValidString(urlText) {
-		return errUnstorableText
+// validateBody returns the validated value, encoded again. The handler must not decode the original:
+// encoding/json merges repeated keys and ignores their case, so "NOTE" would bypass the limits of "note".
+func validateBody(body []byte, schema *openapi3.Schema) ([]byte, error) {
+	var value any
+	if err := json.Unmarshal(body, &value); err != nil {
+		return nil, errUnreadableRequest
 	}
-	if !operation.hasJSONBody {
-		return nil
+	if !utf8.Valid(body) {
+		return nil, errUnstorableText
 	}
-	body, err := io.ReadAll(r.Body)
-	if err != nil {
-		return fmt.Errorf("%w: %w", apperror.ErrBodyIncomplete, err)
+	if err := sanitizeValue(value, schema); err != nil {
+		return nil, err
 	}
-	r.Body = io.NopCloser(bytes.NewReader(body))
-	if !utf8.Valid(body) || (bytes.Contains(body, []byte(`\u0000`)) && nulEscapePattern.Match(body)) {
-		return errUnstorableText
+	if err := schema.VisitJSON(value); err != nil {
+		return nil, toValidationError(err)
 	}
-	return nil
+	return json.Marshal(value)
+}
+
+// sanitizeValue deletes the properties that are null or that schema does not declare, and refuses NUL.
+func sanitizeValue(value any, schema *openapi3.Schema) error {
+	var errs []error
+	switch typed := value.(type) {
+	case string:
+		if strings.ContainsRune(typed, 0) {
+			return errUnstorableText
+		}
+	case []any:
+		for _, item := range typed {
+			if schema.Items != nil {
+				errs = append(errs, sanitizeValue(item, schema.Items.Value))
+			}
+		}
+	case map[string]any:
+		for name, property := range typed {
+			if declared := schema.Properties[name]; declared != nil && property != nil {
+				errs = append(errs, sanitizeValue(property, declared.Value))
+			} else if optional.GetOr(schema.AdditionalProperties.Has, true) || property == nil {
+				delete(typed, name)
+			}
+		}
+	}
+	return errors.Join(errs...)
 }
 
 // toValidationError names the field of a schema or decoding error.
@@ -84,7 +125,7 @@ func toValidationError(err error) error {
 		fieldPath = append(fieldPath, typeError.Field)
 	}
 	if len(fieldPath) == 0 {
-		return apperror.ErrValidationFailed.WithMessage("We couldn’t read that request")
+		return errUnreadableRequest
 	}
 	return apperror.NewFieldError(strings.Join(fieldPath, "."), message)
 }
