@@ -34,6 +34,7 @@ func IsTransient(err error) bool {
 			pgerrcode.IsInsufficientResources(code) || pgerrcode.IsTransactionRollback(code)
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, io.ErrUnexpectedEOF) ||
+	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) ||
 		errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled)
 }
