@@ -7,6 +7,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"golang.org/x/text/unicode/norm"
+
 	"brewerycheck.org/server/internal/database/sqlcgen"
 )
 
@@ -21,7 +23,7 @@ const (
 )
 
 var (
-	zipPattern = regexp.MustCompile(`^(\d{5})([-– ]?\d{4})?(\.0+)?$`)
+	zipPattern = regexp.MustCompile(`^(\d{5})[-– ]*(\d{4})?(\.0+)?$`)
 	// phonePattern rejects 5.13E+09, which is how a spreadsheet abbreviates a number.
 	phonePattern   = regexp.MustCompile(`^\+?[\d\s().\-–/]{7,}(\s*(?i:x|ext)\.?\s*\d+)?$`)
 	websitePattern = regexp.MustCompile(`^(?i:https?)://[^\s/?#@]+\.[^\s/?#@]+([/?#]\S*)?$`)
@@ -109,7 +111,7 @@ func parseDescription(text string) (string, bool) {
 }
 
 func parseZip(text string) (string, bool) {
-	match := zipPattern.FindStringSubmatch(text)
+	match := zipPattern.FindStringSubmatch(norm.NFKC.String(text))
 	if match == nil {
 		return "", false
 	}
@@ -117,7 +119,7 @@ func parseZip(text string) (string, bool) {
 }
 
 func parsePhone(text string) (string, bool) {
-	phone := strings.TrimSuffix(text, ".0")
+	phone := strings.TrimSuffix(norm.NFKC.String(text), ".0")
 	return phone, len(phone) <= maxPhoneLength && phonePattern.MatchString(phone)
 }
 

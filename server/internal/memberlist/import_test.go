@@ -64,6 +64,25 @@ func TestImport_ReadsDecimalCommasUnderReorderedHeaders(t *testing.T) {
 	assert.Equal(t, -104.0241, listBreweries(admin)[0].Lng)
 }
 
+func TestImport_ReadsEachSpellingOfAWesternLongitude(t *testing.T) {
+	admin := apptest.Start(t).CreateAdmin()
+	importLines(admin, header, sotolRow)
+	for _, longitude := range []string{"−104.0241", "104.0241° W", "(104.0241)", "104.0241-", "-１０４.0241"} {
+		report := importLines(admin, header, strings.Replace(sotolRow, "-104.0241", longitude, 1))
+
+		assert.Equal(t, api.ImportRowOutcomeUnchanged, report.Rows[0].Outcome, longitude)
+		assert.Empty(t, report.Rows[0].Warnings, longitude)
+	}
+}
+
+func TestImport_ReadsAZipWithATrailingHyphen(t *testing.T) {
+	admin := apptest.Start(t).CreateAdmin()
+
+	importLines(admin, header, strings.Replace(sotolRow, "79843-1197", "79843-", 1))
+
+	assert.Equal(t, "79843", listBreweries(admin)[0].Zip)
+}
+
 func TestImport_GivesTheReasonForASkippedRow(t *testing.T) {
 	admin := apptest.Start(t).CreateAdmin()
 	for expectedReason, row := range map[string]string{

@@ -5,6 +5,8 @@ import (
 	"strconv"
 	"strings"
 
+	"golang.org/x/text/unicode/norm"
+
 	"brewerycheck.org/server/internal/geo"
 )
 
@@ -38,10 +40,10 @@ func parsePosition(values map[string]string) (position geo.Point, problem string
 	return geo.Point{}, fmt.Sprintf("Latitude %s and longitude %s %s", quoteCell(latText), quoteCell(lngText), problem)
 }
 
-// parseCoordinate reads "-97.74", "-97,74", "97.74° W" and the accounting form "(97.74)".
+// parseCoordinate reads "-97.74", "-97,74", "97.74° W" and the accounting forms "(97.74)" and "97.74-".
 func parseCoordinate(text string) (float64, error) {
-	text = coordinateSpellings.Replace(strings.ToUpper(text))
-	if strings.HasSuffix(text, "W") || strings.HasSuffix(text, ")") {
+	text = coordinateSpellings.Replace(strings.ToUpper(norm.NFKC.String(text)))
+	if strings.HasSuffix(text, "W") || strings.HasSuffix(text, ")") || strings.HasSuffix(text, "-") {
 		text = "-" + strings.Trim(text, "-W()")
 	}
 	return strconv.ParseFloat(strings.TrimSuffix(text, "N"), 64)
