@@ -1,6 +1,6 @@
 TOOL := go tool -modfile=tools/go.mod
 
-.PHONY: build test lint format generate benchmark
+.PHONY: build test lint format generate benchmark faults
 
 build:
 	CGO_ENABLED=0 go build -trimpath -o bin/brewerycheck ./cmd/brewerycheck
@@ -20,3 +20,9 @@ generate:
 	$(TOOL) oapi-codegen -config api/oapi-codegen.yaml api/openapi.yaml
 	rm -rf internal/database/sqlcgen
 	$(TOOL) sqlc generate
+
+benchmark:
+	go run ./dev/benchmark
+
+faults:
+	go run ./dev/faults

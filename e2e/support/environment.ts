@@ -2,9 +2,10 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join, resolve } from 'node:path';
 
-const apiPort = Number(process.env.E2E_PORT ?? 18080);
+/** The tests use this port and the three after it. */
+export const apiPort = Number(process.env.E2E_PORT ?? 18080);
 const previewPort = apiPort + 1;
-const repositoryRoot = resolve(__dirname, '../..');
+export const repositoryRoot = resolve(__dirname, '../..');
 
 export const apiUrl = `http://127.0.0.1:${apiPort}`;
 const previewUrl = `http://127.0.0.1:${previewPort}`;
@@ -18,9 +19,9 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
-function buildDatabaseUrl(): string {
+export function buildDatabaseUrl(serverPort: number): string {
   const url = new URL(process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres');
-  url.pathname = `brewery_check_e2e_${apiPort}`;
+  url.pathname = `brewery_check_e2e_${serverPort}`;
   return url.href;
 }
 
@@ -48,7 +49,7 @@ export const baseConfig: PlaywrightTestConfig = {
       command: `go -C server run ./dev -reset -port ${apiPort}`,
       cwd: repositoryRoot,
       env: {
-        DATABASE_URL: buildDatabaseUrl(),
+        DATABASE_URL: buildDatabaseUrl(apiPort),
         REDIS_URL: process.env.TEST_REDIS_URL ?? '',
         PUBLIC_URL: apiUrl,
         LISTEN_ADDRESS: '',

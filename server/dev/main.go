@@ -30,10 +30,10 @@ const (
 )
 
 var (
-	accountsPath = flag.String("accounts", "../dev/accounts.json", "path of the test logins")
-	port         = flag.String("port", "8080", "loopback port, unless LISTEN_ADDRESS is set")
-	shouldReset  = flag.Bool("reset", false, "drop the database first")
-	shouldSeed   = flag.Bool("seed", true, "add the demo data to an empty database")
+	accountsPath  = flag.String("accounts", "../dev/accounts.json", "path of the test logins")
+	port          = flag.String("port", "8080", "loopback port, unless LISTEN_ADDRESS is set")
+	shouldReset   = flag.Bool("reset", false, "drop the database first")
+	isPrepareOnly = flag.Bool("prepare-only", false, "create and migrate the database, and exit")
 )
 
 func main() {
@@ -58,7 +58,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := devDatabase.prepareSchema(ctx, *shouldReset); err != nil {
+	if err := devDatabase.prepareSchema(ctx, *shouldReset); err != nil || *isPrepareOnly {
 		return err
 	}
 	redisURL := os.Getenv("REDIS_URL")
@@ -89,11 +89,9 @@ func runServer(ctx context.Context) error {
 	}
 	defer application.Close()
 
-	if *shouldSeed {
-		// Ctrl-C waits for the seeding, because a partly seeded database would never be completed.
-		if err := demo.SeedIfEmpty(context.WithoutCancel(ctx), application, standIns.clock, *accountsPath); err != nil {
-			return errors.Join(err, errors.New("seeding failed; start again with -reset"))
-		}
+	// Ctrl-C waits for the seeding, because a partly seeded database would never be completed.
+	if err := demo.SeedIfEmpty(context.WithoutCancel(ctx), application, standIns.clock, *accountsPath); err != nil {
+		return errors.Join(err, errors.New("seeding failed; start again with -reset"))
 	}
 	fmt.Println("API ready at", application.PublicURL)
 	return app.ServeHTTP(ctx, listener, standIns.wrapHandler(application.Handler), logger)

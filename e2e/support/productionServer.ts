@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+import { execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { apiPort, buildDatabaseUrl, repositoryRoot } from './environment';
+
+const serverPort = apiPort + 2;
+const previewPort = apiPort + 3;
+
+export const productionPreviewUrl = `http://127.0.0.1:${previewPort}`;
+
+/** Deploys the shipped binary outside the checkout, on an empty database, with one admin. */
+export async function startProductionServer(admin: { email: string; password: string }) {
+  const directory = mkdtempSync(join(tmpdir(), 'brewery-check-'));
+  const binaryPath = join(directory, 'brewerycheck');
+  const env = {
+    ...process.env,
+    DATABASE_URL: buildDatabaseUrl(serverPort),
+    // Without a test Redis the socket file is missing, and the server runs as during an outage.
+    REDIS_URL: process.env.TEST_REDIS_URL ?? `unix://${directory}/redis.sock`,
+    JWT_SECRET: randomUUID(),
+    LISTEN_ADDRESS: `127.0.0.1:${serverPort}`,
+    PUBLIC_URL: `http://127.0.0.1:${serverPort}`,
+    MEDIA_DIRECTORY: join(directory, 'media'),
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'passport@example.com',
+    API_PORT: String(serverPort),
+    PREVIEW_PORT: String(previewPort),
+  };
+  const inRepository = { cwd: repositoryRoot, env };
+  const inDeployment = { cwd: directory, env };
+  execFileSync('go', ['-C', 'server', 'run', './dev', '-reset', '-prepare-only'], inRepository);
+  execFileSync('go', ['-C', 'server', 'build', '-o', binaryPath, './cmd/brewerycheck'], inRepository);
+  execFileSync(binaryPath, ['migrate'], inDeployment);
+  execFileSync(binaryPath, ['create-admin', '--email', admin.email], { ...inDeployment, input: `${admin.password}\n` });
+
+  const processes = [
+    spawn(binaryPath, ['serve'], { ...inDeployment, stdio: 'ignore' }),
+    spawn('node_modules/.bin/vite', ['preview', '--config', 'dev/preview/vite.config.mts'], { ...inRepository, stdio: 'ignore' }),
+  ];
+  process.once('exit', stopServer);
+
+  function stopServer() {
+    processes.forEach(child => child.kill());
+    rmSync(directory, { recursive: true, force: true });
+  }
+
+  await expect(async () => {
+    expect((await fetch(`${productionPreviewUrl}/api/readyz`)).status).toBe(204);
+  }).toPass({ timeout: 60_000 });
+  return stopServer;
+}
