@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@sentry',
   '@shopify/flash-list',
   'immer',
   'kdbush',
