@@ -81,7 +81,8 @@ test('an admin approves the missed stamp that a visitor asks for', async ({ app,
   });
   await app.getField('What happened?').fill('We sat in the back garden.');
   await app.getButton('Send request').click();
-  await expect(app.getHeading('Request sent')).toBeVisible();
+  await app.getButton('Go to my passport').click();
+  await expect(app.getHeading('Waiting for review')).toBeVisible();
 
   await secondApp.launch({ session: await logInAs('admin') });
   await secondApp.openScreen('AdminHome');
@@ -89,7 +90,7 @@ test('an admin approves the missed stamp that a visitor asks for', async ({ app,
   await secondApp.getButton(/We sat in the back garden/).click();
   await secondApp.getButton('Approve').click();
 
-  await expect(secondApp.getButton('Approve')).toBeHidden();
+  await expect(app.getHeading('Waiting for review')).toBeHidden();
   const passport = await callApi<Passport>(visitor, 'GET', '/passport');
   expect(passport).toMatchObject({ stampCount: 1, pointsBalance: 10 });
 });

@@ -19,6 +19,7 @@ test('admin home', async ({ app }) => {
   const summary = await callApi<AdminSummary>(session, 'GET', '/admin/summary');
   const emptySummary = Object.fromEntries(Object.keys(summary).map(name => [name, 0]));
   await interceptApi(app, '/admin/summary', { json: emptySummary });
+  await interceptApi(app, '/admin/flagged-orders', { json: { items: [] } });
   await app.restart();
   await app.openScreen('AdminHome');
   await app.getHeading('Start with your breweries').waitFor();

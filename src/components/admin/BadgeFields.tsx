@@ -34,7 +34,7 @@ export function BadgeFields({ form, onUploadingChange }: BadgeFieldsProps) {
   };
   return (
     <>
-      <Surface variant="brand">
+      <Surface>
         <Column align="center">
           <BadgeArtwork badge={preview} size={112} />
         </Column>

@@ -98,7 +98,7 @@ function StaffCodeActions({ brewery: { id, name }, code }: { brewery: Brewery; c
       <Surface variant="brand">
         <Row>
           <AppText
-            variant="subheading"
+            variant="bodyStrong"
             color="highlight"
             style={layoutStyles.fill}
             testID="staff-code-text"

@@ -114,6 +114,15 @@ describe('brewery form', () => {
     expect(await screen.findByText('4 PM – 10 PM')).toBeOnTheScreen();
   });
 
+  it('archives the brewery after a confirmation', async () => {
+    await openGrackleForm();
+
+    await pressButton('Archive');
+    await pressButton('Yes, archive');
+
+    expect(await screen.findByText(/^This brewery is archived/)).toBeOnTheScreen();
+  });
+
   it('replaces the staff code after a confirmation', async () => {
     await openGrackleForm();
     await pressButton(/^Staff code/);
