@@ -10,7 +10,7 @@ const samplePhoto: LocalPhoto = {
   height: 600,
 };
 
-export function getPersistentFileKey(persistentName: string): string {
+function getPersistentFileKey(persistentName: string): string {
   return `file/${persistentName}`;
 }
 

@@ -32,13 +32,23 @@ export async function startProductionServer(admin: { email: string; password: st
   const inRepository = { cwd: repositoryRoot, env };
   const inDeployment = { cwd: directory, env };
   execFileSync('go', ['-C', 'server', 'run', './dev', '-reset', '-prepare-only'], inRepository);
-  execFileSync('go', ['-C', 'server', 'build', '-o', binaryPath, './cmd/brewerycheck'], inRepository);
+  execFileSync(
+    'go',
+    ['-C', 'server', 'build', '-o', binaryPath, './cmd/brewerycheck'],
+    inRepository,
+  );
   execFileSync(binaryPath, ['migrate'], inDeployment);
-  execFileSync(binaryPath, ['create-admin', '--email', admin.email], { ...inDeployment, input: `${admin.password}\n` });
+  execFileSync(binaryPath, ['create-admin', '--email', admin.email], {
+    ...inDeployment,
+    input: `${admin.password}\n`,
+  });
 
   const processes = [
     spawn(binaryPath, ['serve'], { ...inDeployment, stdio: 'ignore' }),
-    spawn('node_modules/.bin/vite', ['preview', '--config', 'dev/preview/vite.config.mts'], { ...inRepository, stdio: 'ignore' }),
+    spawn('node_modules/.bin/vite', ['preview', '--config', 'dev/preview/vite.config.mts'], {
+      ...inRepository,
+      stdio: 'ignore',
+    }),
   ];
   process.once('exit', stopServer);
 

@@ -33,7 +33,7 @@ export async function callApi<Result>(
 }
 
 export async function registerVisitor(overrides: Partial<Registration> = {}) {
-  const registration = {
+  const registration: Registration = {
     email: `${randomUUID().slice(0, 8)}@example.com`,
     password: randomUUID(),
     displayName: 'Casey',
@@ -48,7 +48,7 @@ export function logInAs(accountName: keyof typeof accounts): Promise<Session> {
   return callApi(null, 'POST', '/auth/login', accounts[accountName]);
 }
 
-export async function listBreweries(session: Session): Promise<Brewery[]> {
+async function listBreweries(session: Session): Promise<Brewery[]> {
   return (await callApi<BreweryDirectory>(session, 'GET', '/breweries')).items;
 }
 

@@ -6,7 +6,7 @@ var breweryNameStems = strings.Split("Agarita,Alkali Draw,Anvil Cloud,Arroyo Sec
 	"Big Sky Cistern,Black Gumbo,Blind Salamander,Bluestem,Bobwhite,Bois d’Arc,Boot Jack,Box Canyon,Brass Armadillo,Broken Windmill,"+
 	"Buckboard,Burr Oak,Cactus Wren,Canebrake,Caprock Echo,Cattle Guard,Cenizo,Chachalaca,Chalk Bluff,Chuckwagon,Cicada Song,"+
 	"Cinco Ríos,Clay Pigeon,Coal Oil,Copper Kettle Creek,Cotton Gin,Coyote Moon,Crooked Fence,Cross Timbers,Cypress Knee,Dance Hall,"+
-	"Dewberry,Dinner Bell,Dogtrot,Dos Comadres,Double Yoke,Dry Gulch,Dust Devil,Eight Track,El Farolito,Evening Primrose,Fandango Flats,"+
+	"Dewberry,Dinner Bell,Dogtrot,Dos Hermanas,Double Yoke,Dry Gulch,Dust Devil,Eight Track,El Farolito,Evening Primrose,Fandango Flats,"+
 	"Feed Sack,Fiddler Crab,Firewheel Forge,First Frost,Flint Knapper,Fossil Rim Road,Four O’Clock,Frogmouth,Gaslamp Gully,Ghost Light,"+
 	"Golden Cheek,Gravel Bar,Green Jay,Gristmill Bend,Gully Washer,Hackberry,Half Hitch,Harvest Mouse,Hat Brim,Heat Lightning,High Lonesome,"+
 	"Hitching Rail,Honey Mesquite,Horned Toad,Hot Tin Roof,Huisache,Icehouse Row,Indigo Bunting,Iron Skillet,Jackrabbit Run,Javelina Junction,"+
