@@ -1,19 +1,16 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
-import { useTheme } from '../../styles/theme';
 import { countCodePoints } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { FieldInput, type FieldInputProps } from './FieldInput';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'maxLength'> {
-  ref?: Ref<TextInput>;
-  value: string;
-  onChangeText(text: string): void;
+export interface TextFieldProps extends FieldProps, Omit<FieldInputProps, 'style' | 'maxLength'> {
   mask?: Mask;
   /** Shows a count of code points. Longer text is kept, so that the user chooses what to cut. */
   characterLimit?: number;
@@ -32,7 +29,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -52,19 +48,16 @@ export function TextField({
           Boolean(error) && fieldStyles.invalid,
         ]}
       >
-        <TextInput
+        <FieldInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           onChangeText={text => onChangeText(mask ? formatWithMask({ text, mask }).masked : text)}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[fieldStyles.input, inputProps.multiline && styles.multiline]}
+          style={inputProps.multiline && styles.multiline}
           {...inputProps}
         />
         {secureTextEntry && (
@@ -81,4 +74,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({ multiline: { minHeight: 96, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  // `maxHeight` lets the whole field fit above the keyboard. Longer text scrolls inside it.
+  multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
+});
