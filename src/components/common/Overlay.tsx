@@ -4,6 +4,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
@@ -91,13 +92,15 @@ function OverlayLayer({ title, placement, onClose, children }: OverlayProps) {
   useEffect(() => {
     progress.set(withTiming(1, { duration: entranceDurationMs }));
   }, [progress]);
+  // The latest subscription handles Android's back action, so an overlay subscribes only on mount.
+  const handleBackPress = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <View
@@ -111,7 +114,7 @@ function OverlayLayer({ title, placement, onClose, children }: OverlayProps) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[layoutStyles.fill, { paddingTop: insets.top + spacing.xl }]}
+        style={[layoutStyles.fill, { paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable
           accessible={false}
@@ -127,7 +130,7 @@ function OverlayLayer({ title, placement, onClose, children }: OverlayProps) {
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: fixedColors.scrim },
-  center: { flexShrink: 1, marginVertical: 'auto', marginHorizontal: spacing.xl },
+  center: { flexShrink: 1, marginVertical: 'auto', marginHorizontal: '6%' },
   bottom: { flexShrink: 1, marginTop: 'auto' },
   fullHeight: { flex: 1 },
 });
