@@ -6,5 +6,12 @@ export function openWebSocket(url: string, listeners: SocketListeners): Socket {
   socket.onopen = () => listeners.onOpen();
   socket.onmessage = event => listeners.onMessage(String(event.data));
   socket.onclose = event => listeners.onClose(event.code);
-  return socket;
+  return {
+    send: text => socket.send(text),
+    close() {
+      // Android ignores `close` during the handshake, and then opens the connection.
+      socket.onopen = () => socket.close();
+      socket.close();
+    },
+  };
 }
