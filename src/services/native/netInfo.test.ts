@@ -10,6 +10,10 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 const listener = jest.fn();
 
+function emitState(state: Pick<NetInfoState, 'isConnected' | 'isInternetReachable'>) {
+  jest.mocked(NetInfo.addEventListener).mock.calls[0][0](state as NetInfoState);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   createNetworkService('https://api.example.com').subscribeToStatus(listener);
@@ -27,12 +31,29 @@ it.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: true, isInternetReachable: null }, true],
   [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
   [{ isConnected: false, isInternetReachable: null }, false],
 ])('maps %j to isOnline=%s', (state, expectedIsOnline) => {
-  jest.mocked(NetInfo.addEventListener).mock.calls[0][0](state as NetInfoState);
+  emitState(state);
 
   expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
+it('reports offline when the probe still fails after 10 seconds', () => {
+  emitState({ isConnected: true, isInternetReachable: false });
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(listener.mock.calls).toEqual([[false]]);
+});
+
+it('stays online when the retry of a failed probe succeeds', () => {
+  emitState({ isConnected: true, isInternetReachable: false });
+  jest.advanceTimersByTime(6_000);
+
+  emitState({ isConnected: true, isInternetReachable: true });
+  jest.advanceTimersByTime(10_000);
+
+  expect(listener.mock.calls).toEqual([[true]]);
 });
 
 it('reads the status again when the app returns to the foreground', () => {

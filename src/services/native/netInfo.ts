@@ -1,7 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import type { Unsubscribe } from '../../utils/emitter';
 import type { NetworkService } from '../DeviceServices';
 import { openWebSocket } from '../openWebSocket';
 import { subscribeToForeground } from './appState';
+
+/** Covers NetInfo's retry, which starts 5 s after a failed probe. */
+const probeRetryWindowMs = 10_000;
 
 export function createNetworkService(apiUrl: string): NetworkService {
   // The default probe goes to Google. Only a 204 passes, so a captive portal counts as offline.
@@ -16,9 +20,7 @@ export function createNetworkService(apiUrl: string): NetworkService {
     openSocket: openWebSocket,
     subscribeToStatus(listener) {
       const subscriptions = [
-        NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-          listener(isConnected !== false && isInternetReachable !== false),
-        ),
+        subscribeToConnection(listener),
         // iOS does not report a change that happened in the background.
         subscribeToForeground(isForeground => {
           if (isForeground) {
@@ -28,5 +30,25 @@ export function createNetworkService(apiUrl: string): NetworkService {
       ];
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },
+  };
+}
+
+/**
+ * An offline status blocks actions, so one failed probe does not report it: a probe that is in flight
+ * during a switch from Wi-Fi to cellular fails although the new network works.
+ */
+function subscribeToConnection(listener: (isOnline: boolean) => void): Unsubscribe {
+  let offlineTimer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    clearTimeout(offlineTimer);
+    if (isConnected && isInternetReachable === false) {
+      offlineTimer = setTimeout(() => listener(false), probeRetryWindowMs);
+    } else {
+      listener(isConnected !== false);
+    }
+  });
+  return () => {
+    clearTimeout(offlineTimer);
+    unsubscribe();
   };
 }
