@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { formatWithMask } from 'react-native-mask-input';
 import { radii } from '../../styles/metrics';
 import { defineStyles, useTheme } from '../../styles/theme';
@@ -12,6 +12,12 @@ export const codeLength = 6;
 
 /** The mask drops the spaces and hyphens of a pasted code. `maxLength` would cut it short first. */
 const codeMask = Array.from({ length: codeLength }, () => /[A-Z0-9]/);
+
+/** Android's default keyboard composes words, and repeats characters when the mask edits one. */
+const keyboardType = Platform.select({
+  android: 'visible-password',
+  ios: 'ascii-capable',
+} as const);
 
 export function CodeInput({ value, onChange }: { value: string; onChange(code: string): void }) {
   const { t } = useTranslation('staff');
@@ -53,6 +59,8 @@ export function CodeInput({ value, onChange }: { value: string; onChange(code: s
       </Row>
       <TextInput
         ref={inputRef}
+        // The effect's first `focus` can run before the native stack has attached the screen.
+        autoFocus={!isComplete}
         aria-label={t('codeLabel')}
         value={value}
         onChangeText={text =>
@@ -61,6 +69,7 @@ export function CodeInput({ value, onChange }: { value: string; onChange(code: s
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        keyboardType={keyboardType}
         returnKeyType="done"
         spellCheck={false}
         style={[StyleSheet.absoluteFill, styles.input]}
@@ -82,5 +91,6 @@ const useStyles = defineStyles(({ colors }) => ({
   activeCell: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
   character: { fontSize: 28, letterSpacing: 0 },
   // The input covers the cells, so that a long press offers Paste. iOS ignores touches at opacity 0.
-  input: { opacity: 0.02, color: 'transparent' },
+  // With 1-point text, a tap on any cell puts the caret after the last character.
+  input: { opacity: 0.02, color: 'transparent', fontSize: 1, padding: 0 },
 }));
