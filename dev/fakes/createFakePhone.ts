@@ -34,6 +34,7 @@ export function createFakePhone({
   const { CodeScanner, scanCode } = createFakeScanner();
   const incomingUrls = createEmitter<string>();
   const recorded = {
+    appearances: [] as string[],
     breadcrumbs: [] as string[],
     copiedTexts: [] as string[],
     haptics: [] as HapticKind[],
@@ -48,6 +49,7 @@ export function createFakePhone({
     configuration: { apiUrl, appVersion: '1.0.0 (dev)' },
     createUuid: () => createUuid(),
     hideSplashScreen() {},
+    setAppearance: appearance => recorded.appearances.push(appearance),
     subscribeToForeground: listener => device.subscribeToField('isForeground', listener),
     clipboard: { copyText: text => recorded.copiedTexts.push(text) },
     crashReports: {

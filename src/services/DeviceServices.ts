@@ -58,6 +58,8 @@ export interface DeviceServices {
   configuration: { apiUrl: string; appVersion: string };
   createUuid(): string;
   hideSplashScreen(): void;
+  /** Applies the in-app choice to what the system draws: keyboard, pickers and navigation bar. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
   clipboard: { copyText(text: string): void };
   crashReports: CrashReportService;

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useStatusBarStyle } from '../../hooks/useStatusBarStyle';
 import { screenMargin, spacing } from '../../styles/metrics';
 import { brandTheme, ThemeContext, useTheme } from '../../styles/theme';
+import { FormScrollView } from './FormScrollView';
 import { Column, layoutStyles } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -39,17 +40,16 @@ export function ScreenFrame({
   const appTheme = useTheme();
   const theme = variant === 'brand' ? brandTheme : appTheme;
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const refreshControl = useRefreshControl(onRefresh);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
     paddingTop: layout === 'edgeToEdge' ? 0 : insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
+  useStatusBarStyle(theme.isDark ? 'light' : 'dark');
 
   return (
     <ThemeContext value={theme}>
-      {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -61,13 +61,12 @@ export function ScreenFrame({
             <ScreenHeader title={title} leading={leading} actions={actions} />
           )}
           {layout === 'scroll' ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               refreshControl={refreshControl}
               contentContainerStyle={styles.scrollContent}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <Column fill style={layout === 'fixed' && styles.margins}>
               {children}

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screenMargin, spacing } from '../../styles/metrics';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Column, layoutStyles, Row } from './Layout';
 import { Overlay } from './Overlay';
@@ -48,9 +48,9 @@ function SheetPanel({ title, onClose, layout = 'scroll', footer, children }: She
         <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
       </Row>
       {layout === 'scroll' ? (
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <FormScrollView alwaysBounceVertical={false}>
           <Column style={styles.margins}>{children}</Column>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <Column fill style={styles.margins}>
           {children}

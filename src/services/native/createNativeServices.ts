@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {
   getBuildNumber,
@@ -52,6 +53,9 @@ export function createNativeServices(): DeviceServices {
     createUuid,
     hideSplashScreen() {
       BootSplash.hide({ fade: true }).catch(crashReports.reportError);
+    },
+    setAppearance(appearance) {
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
     },
     subscribeToForeground,
     clipboard: { copyText: text => Clipboard.setString(text) },
