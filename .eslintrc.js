@@ -32,7 +32,8 @@ const nativeImports = {
 };
 
 const colorLiteral = {
-  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/]',
+  selector:
+    'Literal[value=/^(#[0-9a-fA-F]{3,8}|(rgb|hsl)a?\\(.*)$/], Property > Literal[value=/^(white|black)$/]',
   message: 'Define colors in src/styles/.',
 };
 const untranslatedAttribute = {

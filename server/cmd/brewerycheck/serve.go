@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"runtime/debug"
 
 	"github.com/spf13/cobra"
 
@@ -11,6 +12,13 @@ import (
 	"brewerycheck.org/server/internal/clock"
 	"brewerycheck.org/server/internal/config"
 	"brewerycheck.org/server/internal/mail"
+)
+
+const (
+	// The live heap is about 10 MB, so at Go's default of 100 the collector would run constantly.
+	garbageCollectionPercent = 300
+	// softMemoryLimitBytes keeps that ratio from multiplying the bitmaps of large uploads.
+	softMemoryLimitBytes = 512 << 20
 )
 
 func newServeCommand() *cobra.Command {
@@ -23,6 +31,8 @@ func newServeCommand() *cobra.Command {
 }
 
 func runServe(command *cobra.Command, _ []string) error {
+	debug.SetGCPercent(garbageCollectionPercent)
+	debug.SetMemoryLimit(softMemoryLimitBytes)
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err

@@ -7,8 +7,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"brewerycheck.org/server/internal/database/sqlcgen"
@@ -51,14 +49,4 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 // Close waits for the acquired connections and closes the pool.
 func (db *DB) Close() {
 	db.Pool.Close()
-}
-
-// registerTypes makes timestamps scan as UTC, whatever the host's zone.
-func registerTypes(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

@@ -20,10 +20,10 @@ const (
 	smallSidePixels = 480
 
 	// maxConcurrentPixels bounds the memory of concurrent decodes: one image of the largest size,
-	// or five from a 12-megapixel camera.
+	// or four from a 12-megapixel camera.
 	maxConcurrentPixels = 64_000_000
 	// minPixelCost limits the number of small decodes that compete with requests for the CPU.
-	minPixelCost             = 8_000_000
+	minPixelCost             = 16_000_000
 	largePixelCount          = 24_000_000
 	defaultDecodeWaitTimeout = 8 * time.Second
 	decodeRetryDelay         = 10 * time.Second
@@ -59,9 +59,11 @@ func (s *Service) createRenditions(ctx context.Context, file io.ReaderAt) (map[R
 	if err != nil {
 		return nil, errDamagedImage
 	}
-	resized := imaging.Fit(original, fullSidePixels, fullSidePixels, imaging.CatmullRom)
-	background := imaging.New(resized.Bounds().Dx(), resized.Bounds().Dy(), color.White)
-	full := imaging.Overlay(background, resized, image.Point{}, 1)
+	full := imaging.Fit(original, fullSidePixels, fullSidePixels, imaging.CatmullRom)
+	if !full.Opaque() {
+		background := imaging.New(full.Bounds().Dx(), full.Bounds().Dy(), color.White)
+		full = imaging.Overlay(background, full, image.Point{}, 1)
+	}
 	small := imaging.Fit(full, smallSidePixels, smallSidePixels, imaging.CatmullRom)
 	return map[Rendition]image.Image{RenditionFull: full, RenditionSmall: small}, nil
 }

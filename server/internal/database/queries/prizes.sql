@@ -13,7 +13,9 @@ SELECT id, photo_media_id FROM prizes WHERE id = ANY(@ids::uuid[]);
 SELECT id, name, address, city, lat, lng, is_active FROM breweries WHERE id = ANY(@ids::uuid[]);
 
 -- name: GetPrizeForUpdate :one
-SELECT * FROM prizes WHERE id = @id FOR NO KEY UPDATE;
+-- The advisory lock serves a crowd in order. Waiters on the row alone race again after each update.
+SELECT prizes.* FROM prizes, (SELECT pg_advisory_xact_lock(uuid_hash_extended(@id::uuid, 0))) AS queue
+WHERE prizes.id = @id::uuid FOR NO KEY UPDATE OF prizes;
 
 -- name: CreatePrize :one
 -- A retry may carry edits. It keeps the stock of a prize that has been ordered since.
@@ -33,4 +35,7 @@ WHERE id = $1
 RETURNING *;
 
 -- name: AddPrizeStock :exec
-UPDATE prizes SET stock = stock + @delta::int WHERE id = @id;
+-- Takes the same advisory lock as GetPrizeForUpdate.
+UPDATE prizes SET stock = stock + @delta::int
+FROM (SELECT pg_advisory_xact_lock(uuid_hash_extended(@id::uuid, 0))) AS queue
+WHERE prizes.id = @id::uuid;
