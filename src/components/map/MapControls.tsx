@@ -7,30 +7,49 @@ import { defineStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';
-import type { Camera, Size } from './camera';
-import type { Box } from './cityLabels';
+import { doBoxesOverlap, type Box } from './boxes';
+import type { Camera, Point, Size } from './camera';
 import { getMetersPerPixel, getScaleBar } from './mapScale';
 
 const scaleBarSize = { width: 72, height: 22 };
 const zoomButtonsSize = { width: minTouchTarget, height: 2 * minTouchTarget };
 const controlMargin = spacing.md;
 
-/** Returns the areas that the controls cover, relative to the center of a map of `size`. */
-export function getControlBoxes(size: Size, hasZoomButtons: boolean): Box[] {
-  const getTopCornerBox = (controlSize: Size, xSign: number) => ({
+/** The signs of each corner's offset from the center of the map. */
+const corners = {
+  topLeft: { x: -1, y: -1 },
+  topRight: { x: 1, y: -1 },
+  bottomLeft: { x: -1, y: 1 },
+};
+
+function getCornerBox(controlSize: Size, mapSize: Size, corner: Point): Box {
+  return {
     ...controlSize,
-    x: xSign * ((size.width - controlSize.width) / 2 - controlMargin),
-    y: controlMargin - (size.height - controlSize.height) / 2,
-  });
-  const scaleBarBox = getTopCornerBox(scaleBarSize, -1);
-  return hasZoomButtons ? [scaleBarBox, getTopCornerBox(zoomButtonsSize, 1)] : [scaleBarBox];
+    x: corner.x * ((mapSize.width - controlSize.width) / 2 - controlMargin),
+    y: corner.y * ((mapSize.height - controlSize.height) / 2 - controlMargin),
+  };
 }
 
-export function ScaleBar({ camera }: { camera: Camera }) {
+export function getZoomButtonsBox(mapSize: Size): Box {
+  return getCornerBox(zoomButtonsSize, mapSize, corners.topRight);
+}
+
+/**
+ * Returns a corner that no pin covers, or undefined. An interactive map has one candidate, so that
+ * the scale bar does not change corners during a pan.
+ */
+export function findScaleBarBox(mapSize: Size, pinBoxes: Box[], isInteractive: boolean): Box | undefined {
+  const candidates = isInteractive ? [corners.topLeft] : [corners.topLeft, corners.bottomLeft];
+  return candidates
+    .map(corner => getCornerBox(scaleBarSize, mapSize, corner))
+    .find(box => !pinBoxes.some(pinBox => doBoxesOverlap(box, pinBox)));
+}
+
+export function ScaleBar({ camera, box }: { camera: Camera; box: Box }) {
   const styles = useStyles();
   const { width, label } = getScaleBar(getMetersPerPixel(camera), scaleBarSize.width);
   return (
-    <View aria-hidden style={styles.scaleBar}>
+    <View aria-hidden style={[styles.scaleBar, { marginTop: box.y - box.height / 2 }]}>
       <View style={[styles.scaleLine, { width }]} />
       <AppText variant="tag" color="textMuted" allowFontScaling={false}>
         {label}
@@ -54,7 +73,7 @@ export function ZoomButtons({ onZoomIn, onZoomOut }: { onZoomIn(): void; onZoomO
 const useStyles = defineStyles(({ colors }) => ({
   scaleBar: {
     position: 'absolute',
-    top: controlMargin,
+    top: '50%',
     left: controlMargin,
     pointerEvents: 'none',
   },

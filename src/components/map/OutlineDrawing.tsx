@@ -6,21 +6,21 @@ import type { MapProps } from '../../services/nativeViews';
 import { toTint } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import type { Box } from './boxes';
 import { expandSize, projectPosition, toPixelOffset, type Camera, type Size } from './camera';
-import { layOutCityLabels, type Box } from './cityLabels';
-import { getPinDiameter } from './MapPinView';
+import { layOutCityLabels } from './cityLabels';
 import { getMetersPerPixel, isCloseUp } from './mapScale';
 import { buildGridLines, buildPathData, getCenteredViewBox } from './svgPath';
 import { getTexasGeometry } from './texasGeometry';
 
-interface OutlineDrawingProps extends Pick<MapProps, 'pins' | 'line' | 'circle'> {
+interface OutlineDrawingProps extends Pick<MapProps, 'line' | 'circle'> {
   camera: Camera;
   liveCamera: SharedValue<Camera>;
   size: Size;
   /** Pixels to draw beyond each edge of `size`. */
   overscan: number;
-  /** The map's controls, which labels avoid. */
-  controlBoxes: Box[];
+  /** The pins and controls, which labels avoid. */
+  obstacles: Box[];
 }
 
 const gridSpacingPixels = 48;
@@ -102,13 +102,7 @@ function buildBasePaths(camera: Camera, canvasSize: Size) {
   };
 }
 
-function CityLabels({ camera, size, pins, controlBoxes }: OutlineDrawingProps) {
-  const pinBoxes = pins.map(pin => ({
-    ...toPixelOffset(projectPosition(pin.position), camera),
-    width: getPinDiameter(pin),
-    height: getPinDiameter(pin),
-  }));
-  const obstacles = [...pinBoxes, ...controlBoxes];
+function CityLabels({ camera, size, obstacles }: OutlineDrawingProps) {
   const labels = layOutCityLabels(getTexasGeometry().cities, camera, size, obstacles);
   return labels.map(({ name, x, y, width, height }) => (
     <AppText

@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { MapProps } from '../../services/nativeViews';
 import { defineStyles } from '../../styles/theme';
+import { getPinBox } from './boxes';
 import { expandSize, isWithinSize, projectPosition, toPixelOffset, type Size } from './camera';
-import { getControlBoxes, ScaleBar, ZoomButtons } from './MapControls';
+import { findScaleBarBox, getZoomButtonsBox, ScaleBar, ZoomButtons } from './MapControls';
 import { isCloseUp } from './mapScale';
 import { OutlineDrawing } from './OutlineDrawing';
 import { OutlineMarker } from './OutlineMarker';
@@ -27,6 +28,10 @@ export function OutlineMap(props: MapProps) {
       expandSize(size, overscanPixels),
     ),
   );
+  const pinBoxes = nearbyPins.map(pin => getPinBox(pin, drawnCamera));
+  const scaleBarBox = findScaleBarBox(size, pinBoxes, isInteractive);
+  const zoomButtonsBox = isInteractive ? getZoomButtonsBox(size) : undefined;
+  const labelObstacles = [...pinBoxes, scaleBarBox, zoomButtonsBox].filter(box => box !== undefined);
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that another one covers can report an empty layout.
@@ -54,8 +59,7 @@ export function OutlineMap(props: MapProps) {
                   liveCamera={liveCamera}
                   size={measuredSize}
                   overscan={isInteractive ? overscanPixels : 0}
-                  controlBoxes={getControlBoxes(measuredSize, isInteractive)}
-                  pins={nearbyPins}
+                  obstacles={labelObstacles}
                   line={props.line}
                   circle={props.circle}
                 />
@@ -72,7 +76,7 @@ export function OutlineMap(props: MapProps) {
           ))}
         </View>
       </GestureDetector>
-      {measuredSize && <ScaleBar camera={drawnCamera} />}
+      {measuredSize && scaleBarBox && <ScaleBar camera={drawnCamera} box={scaleBarBox} />}
       {isInteractive && <ZoomButtons onZoomIn={zoomIn} onZoomOut={zoomOut} />}
     </View>
   );

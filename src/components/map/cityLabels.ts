@@ -1,8 +1,6 @@
-import { isWithinSize, toPixelOffset, type Camera, type Point, type Size } from './camera';
+import { doBoxesOverlap, type Box } from './boxes';
+import { isWithinSize, toPixelOffset, type Camera, type Size } from './camera';
 import type { City } from './texasGeometry';
-
-/** A rectangle in pixels, given by its center. */
-export type Box = Point & Size;
 
 type CityLabel = Box & { name: string };
 
@@ -12,13 +10,6 @@ const minLabelGap = 22;
 const pixelsPerCandidate = 14_000;
 /** Tried in order, so that a pin on a city moves its label below or above the pin. */
 const verticalShifts = [0, 16, -16, 32, -32];
-
-function doBoxesOverlap(first: Box, second: Box, gap: number): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + gap &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + gap
-  );
-}
 
 /** Labels the first of `cities` that fit in the view, clear of `obstacles` and of each other. */
 export function layOutCityLabels(
@@ -35,7 +26,7 @@ export function layOutCityLabels(
   function isBoxFree(box: Box) {
     return (
       isWithinSize(box, { width: size.width - box.width, height: size.height - box.height }) &&
-      !obstacles.some(obstacle => doBoxesOverlap(box, obstacle, 0)) &&
+      !obstacles.some(obstacle => doBoxesOverlap(box, obstacle)) &&
       !labels.some(label => doBoxesOverlap(box, label, minLabelGap))
     );
   }

@@ -1,6 +1,7 @@
 import { getBoundsOf, texasBounds } from '../../utils/mapBounds';
 import { fitCamera, getVisibleBounds, panCamera, toPosition, zoomCamera } from './camera';
 import { layOutCityLabels } from './cityLabels';
+import { findScaleBarBox } from './MapControls';
 import { getScaleBar } from './mapScale';
 import { buildPathData } from './svgPath';
 import { getTexasGeometry } from './texasGeometry';
@@ -67,4 +68,16 @@ it('moves a label below the pin that covers its city', () => {
   const pinBox = { x: 0, y: 0, width: 40, height: 40 };
 
   expect(layOutCityLabels(cities, stateCamera, size, [pinBox])).toMatchObject([{ x: 0, y: 32 }]);
+});
+
+describe('with a pin in the top left corner', () => {
+  const pinBoxes = [{ x: -168, y: -268, width: 32, height: 32 }];
+
+  it('moves the scale bar of a static map to the bottom', () => {
+    expect(findScaleBarBox(size, pinBoxes, false)).toMatchObject({ x: -152, y: 277 });
+  });
+
+  it('hides the scale bar of an interactive map', () => {
+    expect(findScaleBarBox(size, pinBoxes, true)).toBeUndefined();
+  });
 });
