@@ -213,7 +213,7 @@ describe('tells the user', () => {
     expect(screen.getByText(/^Pending · Send by/)).toBeOnTheScreen();
   });
 
-  it('the outcome when it lands on another screen', async () => {
+  it('the outcome when it arrives on another screen', async () => {
     const app = await queueOffline();
     await pressButton('Done');
 
@@ -223,7 +223,7 @@ describe('tells the user', () => {
     expect(screen.getByText('Stamp earned!')).toBeOnTheScreen();
   });
 
-  it('the outcome when it lands in the background', async () => {
+  it('the outcome when it arrives in the background', async () => {
     const app = await queueOffline();
     await app.setDeviceState({ isForeground: false });
 

@@ -1,4 +1,4 @@
-// Keeps the queue in the store and on the phone in step. Sending is in useCheckInQueueSync.
+// Synchronizes the queue between the store and storage. Sending is in useCheckInQueueSync.
 import type { Brewery } from '../lib/api/generated/endpoints';
 import type { LocalPhoto } from '../services/fileServices';
 import type { PositionFix } from '../services/locationServices';

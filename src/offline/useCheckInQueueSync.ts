@@ -17,7 +17,7 @@ const maxPhotoDelayMs = 10 * 60_000;
 type Attempt = AppThunk<Promise<ApiError | undefined>>;
 
 /**
- * Sends the entries in order and resolves to the last error. Only an error that would meet every
+ * Sends the entries in order and resolves to the last error. Only an error that would affect every
  * entry ends the flush, so one entry that keeps failing cannot make the others expire.
  */
 function flushEntries(

@@ -12,7 +12,7 @@ import { describeEntryStatus } from './describeEntryStatus';
 import type { QueueEntry } from './queueEntry';
 import { getNotificationId, passportPath } from './queueReminder';
 
-/** Returns memoized functions that tell an entry's owner, and nobody else, what became of it. */
+/** Returns memoized functions that announce an entry's result, only while its owner is signed in. */
 export function useQueueAnnouncements() {
   const store = useStore<RootState>();
   const { push, crashReports } = useServices();

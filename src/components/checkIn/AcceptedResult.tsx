@@ -8,13 +8,14 @@ import { acknowledgeEntry } from '../../offline/checkInQueue';
 import type { QueueEntry } from '../../offline/queueEntry';
 import { selectIsForeground } from '../../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { StampDisc } from '../artwork/StampDisc';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { ShareCheckInSheet } from '../passport/ShareCheckInSheet';
-import { StampMedallion } from '../passport/StampMedallion';
 import { AwardSummary } from './AwardSummary';
-import { CloseResultButton, ResultLayout } from './ResultLayout';
+import { CloseResultButton } from './CloseResultButton';
+import { ResultLayout } from './ResultLayout';
 import { StampLanding } from './StampLanding';
 
 const maxStampSize = 248;
@@ -40,8 +41,8 @@ export function AcceptedResult({ entry, outcome }: { entry: QueueEntry; outcome:
     }
   }, [dispatch, id, isForeground]);
 
-  const medallion = (
-    <StampMedallion
+  const stampDisc = (
+    <StampDisc
       breweryId={brewery.id}
       name={brewery.name}
       city={brewery.city}
@@ -52,14 +53,14 @@ export function AcceptedResult({ entry, outcome }: { entry: QueueEntry; outcome:
   );
   const summary = checkIn.isNewStamp
     ? {
-        artwork: <StampLanding size={size}>{medallion}</StampLanding>,
+        artwork: <StampLanding size={size}>{stampDisc}</StampLanding>,
         title: t('accepted.stampTitle'),
         message: breweryCount
           ? t('accepted.stampMessage', { stampCount, breweryCount })
           : brewery.city,
       }
     : {
-        artwork: medallion,
+        artwork: stampDisc,
         title: t('accepted.repeatTitle'),
         message: t('accepted.repeatMessage'),
       };

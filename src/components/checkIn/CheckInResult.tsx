@@ -3,7 +3,7 @@ import { AcceptedResult } from './AcceptedResult';
 import { QueuedResult } from './QueuedResult';
 import { RefusedResult } from './RefusedResult';
 
-/** A full screen that follows `entry`: a queued check-in turns into its outcome when it lands. */
+/** The full screen for the current state of `entry`: queued, accepted or refused. */
 export function CheckInResult({ entry, onRetry }: { entry: QueueEntry; onRetry(): void }) {
   if (entry.outcome) {
     return <AcceptedResult entry={entry} outcome={entry.outcome} />;

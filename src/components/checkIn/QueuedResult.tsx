@@ -17,7 +17,8 @@ import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { ScreenFrame } from '../common/ScreenFrame';
-import { CloseResultButton, ResultLayout } from './ResultLayout';
+import { CloseResultButton } from './CloseResultButton';
+import { ResultLayout } from './ResultLayout';
 
 export function QueuedResult({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation('checkIn');

@@ -17,7 +17,8 @@ import { IconSeal } from '../artwork/IconSeal';
 import { Button } from '../common/Button';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { AskForReviewButton } from './AskForReviewButton';
-import { CloseResultButton, ResultLayout } from './ResultLayout';
+import { CloseResultButton } from './CloseResultButton';
+import { ResultLayout } from './ResultLayout';
 
 const presentationByCode = {
   distance_exceeded: { icon: Footprints, tone: 'points', canRetry: true },

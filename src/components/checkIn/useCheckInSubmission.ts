@@ -14,10 +14,10 @@ import { useConfirm } from '../common/ConfirmProvider';
 import { assessFix } from './assessFix';
 import { useDisplayedEntry } from './useDisplayedEntry';
 
-/** After this, the screen says that the check-in is queued while the request goes on. */
-const answerTimeoutMs = 3000;
+/** After this, the screen says that the check-in is queued while the request continues. */
+const responseTimeoutMs = 3000;
 
-/** Queues a check-in at `brewery` and follows it. `resultEntry` is set once it is worth showing. */
+/** Queues a check-in. `resultEntry` is set on the response, on its timeout, or at once offline. */
 export function useCheckInSubmission(brewery: Brewery, rules: CheckInRules) {
   const { t } = useTranslation('checkIn');
   const { createUuid } = useServices();
@@ -29,11 +29,11 @@ export function useCheckInSubmission(brewery: Brewery, rules: CheckInRules) {
   const [refusedCheckInId, setRefusedCheckInId] = useState<string>();
   const [wasSubmittedOffline, setWasSubmittedOffline] = useState(false);
   const entry = useDisplayedEntry(checkInId);
-  const isUnanswered = entry !== undefined && isPending(entry);
-  const isAnswerLate = useHasTimedOut(isUnanswered, answerTimeoutMs);
+  const isAwaitingResponse = entry !== undefined && isPending(entry);
+  const hasResponseTimedOut = useHasTimedOut(isAwaitingResponse, responseTimeoutMs);
 
   /** Online the server answers at once. Offline its refusal would come too late to act on. */
-  async function confirmDoubtfulFix(fix: PositionFix): Promise<boolean> {
+  async function confirmOfflineFix(fix: PositionFix): Promise<boolean> {
     const { status, measurements } = assessFix(fix, brewery, rules);
     if (!isOffline || status === 'inRange') {
       return true;
@@ -47,7 +47,7 @@ export function useCheckInSubmission(brewery: Brewery, rules: CheckInRules) {
   }
 
   async function submitCheckIn(fix: PositionFix, note: string, photo: LocalPhoto | undefined) {
-    if (!(await confirmDoubtfulFix(fix))) {
+    if (!(await confirmOfflineFix(fix))) {
       return;
     }
     const id = createUuid();
@@ -70,6 +70,6 @@ export function useCheckInSubmission(brewery: Brewery, rules: CheckInRules) {
     submitCheckIn,
     resetSubmission,
     isSubmitted: checkInId !== undefined,
-    resultEntry: !isUnanswered || isAnswerLate || wasSubmittedOffline ? entry : undefined,
+    resultEntry: !isAwaitingResponse || hasResponseTimedOut || wasSubmittedOffline ? entry : undefined,
   };
 }

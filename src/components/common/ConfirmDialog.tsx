@@ -16,7 +16,7 @@ export interface Confirmation {
 }
 
 interface ConfirmDialogProps extends Confirmation {
-  onAnswer(isConfirmed: boolean): void;
+  onResult(isConfirmed: boolean): void;
 }
 
 export function ConfirmDialog({
@@ -25,12 +25,12 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
-  onAnswer,
+  onResult,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay title={title} placement="center" onClose={() => onAnswer(false)}>
+    <Overlay title={title} placement="center" onClose={() => onResult(false)}>
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.dialog}
@@ -48,12 +48,12 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'filled'}
-            onPress={() => onAnswer(true)}
+            onPress={() => onResult(true)}
           />
           <Button
             label={cancelLabel ?? t('actions.cancel')}
             variant="text"
-            onPress={() => onAnswer(false)}
+            onPress={() => onResult(false)}
           />
         </Column>
       </ScrollView>

@@ -22,7 +22,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     [],
   );
 
-  function answerConfirmation(isConfirmed: boolean) {
+  function resolveConfirmation(isConfirmed: boolean) {
     setPending(undefined);
     pending?.resolve(isConfirmed);
   }
@@ -31,7 +31,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     <ConfirmContext value={askConfirmation}>
       <OverlayHost>
         {children}
-        {pending && <ConfirmDialog {...pending.confirmation} onAnswer={answerConfirmation} />}
+        {pending && <ConfirmDialog {...pending.confirmation} onResult={resolveConfirmation} />}
       </OverlayHost>
     </ConfirmContext>
   );

@@ -4,14 +4,13 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePermission } from '../../hooks/usePermission';
 import type { Event } from '../../lib/api/generated/endpoints';
 import { useServices } from '../../services/ServicesContext';
 import { formatDateTime } from '../../utils/dateFormat';
 import { Button, type ButtonProps } from '../common/Button';
-import { useConfirm } from '../common/ConfirmProvider';
 import { useToast } from '../common/ToastProvider';
 import { getReminderId, scheduleEventReminder } from './eventReminders';
+import { useNotificationPermissionPrompt } from './useNotificationPermissionPrompt';
 
 export function ReminderButton({ event, style }: { event: Event; style: ButtonProps['style'] }) {
   const { t } = useTranslation('events');
@@ -58,39 +57,4 @@ export function ReminderButton({ event, style }: { event: Event; style: ButtonPr
       style={style}
     />
   );
-}
-
-/** Returns a function that explains and requests the permission, and resolves to whether it is granted. */
-function useNotificationPermissionPrompt() {
-  const { t } = useTranslation(['events', 'common']);
-  const { permissions } = useServices();
-  const { requestPermission } = usePermission('notifications');
-  const askConfirmation = useConfirm();
-  const showToast = useToast();
-
-  return async function ensurePermission(): Promise<boolean> {
-    let status = await permissions.getStatus('notifications');
-    if (status === 'requestable') {
-      const shouldRequest = await askConfirmation({
-        title: t('reminder.permissionTitle'),
-        message: t('reminder.permissionMessage'),
-        confirmLabel: t('reminder.permissionConfirm'),
-      });
-      if (!shouldRequest) {
-        return false;
-      }
-      status = await requestPermission();
-    }
-    if (status !== 'granted') {
-      showToast({
-        message: t('reminder.denied'),
-        isError: true,
-        action: {
-          label: t('common:actions.openSettings'),
-          onPress: () => permissions.openSettings(),
-        },
-      });
-    }
-    return status === 'granted';
-  };
 }

@@ -8,17 +8,17 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Surface } from '../common/Surface';
-import { SharePostcard, type Visit } from './SharePostcard';
+import { ShareImage, type Visit } from './ShareImage';
 import { useCheckInPhotoUri } from './useCheckInPhotoUri';
 
-/** After this, the postcard can be shared with its illustration in place of the photo. */
+/** After this, the image can be shared with its illustration in place of the photo. */
 const photoLoadTimeoutMs = 5000;
 
 /** Previews the branded image and hands it to the system's share sheet. */
 export function ShareCheckInSheet({ checkIn, brewery, onClose }: Visit & { onClose(): void }) {
   const { t } = useTranslation('passport');
   const { files, share, crashReports } = useServices();
-  const postcardRef = useRef<View>(null);
+  const imageRef = useRef<View>(null);
   const photoUri = useCheckInPhotoUri(checkIn);
   const [loadedUri, setLoadedUri] = useState<string>();
   const markPhotoLoaded = useCallback(() => setLoadedUri(photoUri), [photoUri]);
@@ -29,7 +29,7 @@ export function ShareCheckInSheet({ checkIn, brewery, onClose }: Visit & { onClo
     const { name, city } = brewery;
     const messageKey = checkIn.isNewStamp ? 'share.stampMessage' : 'share.visitMessage';
     // Without the image, the message is still worth sharing.
-    const file = await files.captureView(postcardRef).catch(crashReports.reportError);
+    const file = await files.captureView(imageRef).catch(crashReports.reportError);
     await share.openShareSheet({ message: t(messageKey, { name, city }), file: file ?? undefined });
     onClose();
   });
@@ -48,8 +48,8 @@ export function ShareCheckInSheet({ checkIn, brewery, onClose }: Visit & { onClo
       }
     >
       <Surface variant="brand" padding="none">
-        <SharePostcard
-          ref={postcardRef}
+        <ShareImage
+          ref={imageRef}
           checkIn={checkIn}
           brewery={brewery}
           photoUri={photoUri}

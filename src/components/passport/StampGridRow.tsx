@@ -19,12 +19,12 @@ interface StampGridRowProps {
   onPressCell(cell: StampCell): void;
 }
 
-/** One list row of the passport's page. Consecutive rows join into one sheet of paper. */
+/** One row of the stamp grid. Consecutive rows share one continuous background. */
 export const StampGridRow = memo(({ cells, isFirst, isLast, onPressCell }: StampGridRowProps) => {
   const { t } = useTranslation(['passport', 'common']);
   const styles = useStyles();
-  const pageWidth = useWindowDimensions().width - 2 * (screenMargin + spacing.sm);
-  const size = Math.min(maxStampSize, pageWidth / stampColumnCount - spacing.xs);
+  const gridWidth = useWindowDimensions().width - 2 * (screenMargin + spacing.sm);
+  const size = Math.min(maxStampSize, gridWidth / stampColumnCount - spacing.xs);
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {cells.map((cell, columnIndex) => (

@@ -20,9 +20,9 @@ import { Sheet } from '../common/Sheet';
 import { Skeleton } from '../common/Skeleton';
 import { useToast } from '../common/ToastProvider';
 import { TrailArtwork } from './TrailArtwork';
-import { TrailSketch } from './TrailSketch';
+import { TrailThumbnail } from './TrailThumbnail';
 
-const sketchSize = { width: 60, height: 52 };
+const thumbnailSize = { width: 60, height: 52 };
 
 /** Appends an active member to one of the user's trails, or starts a new trail with it. */
 export function AddToTrailSheet({ breweryId, onClose }: { breweryId: string; onClose(): void }) {
@@ -95,7 +95,7 @@ interface TrailOptionProps {
 
 function TrailOption({ trail: { name, stops }, breweryId, onPress }: TrailOptionProps) {
   const { t } = useTranslation('trails');
-  const rowProps = { title: name, leading: <TrailSketch stops={stops} size={sketchSize} /> };
+  const rowProps = { title: name, leading: <TrailThumbnail stops={stops} size={thumbnailSize} /> };
   const stopCountText = t('stopCount', { count: stops.length });
   if (stops.some(stop => stop.breweryId === breweryId)) {
     return (

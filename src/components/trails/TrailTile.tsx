@@ -10,7 +10,7 @@ import { Column, Row } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 import { Surface } from '../common/Surface';
 import { Tag } from '../common/Tag';
-import { TrailSketch } from './TrailSketch';
+import { TrailThumbnail } from './TrailThumbnail';
 import { useTrailProgress } from './useTrailProgress';
 
 interface TrailTileProps {
@@ -20,7 +20,7 @@ interface TrailTileProps {
   onPress(): void;
 }
 
-const sketchSize = { width: 88, height: 72 };
+const thumbnailSize = { width: 88, height: 72 };
 
 export function TrailTile({ trail: { name, stops }, status, onPress }: TrailTileProps) {
   const { t } = useTranslation('trails');
@@ -29,7 +29,7 @@ export function TrailTile({ trail: { name, stops }, status, onPress }: TrailTile
   return (
     <Surface padding="md" onPress={onPress}>
       <Row gap="md">
-        <TrailSketch stops={stops} size={sketchSize} />
+        <TrailThumbnail stops={stops} size={thumbnailSize} />
         <Column gap="xs" fill>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color="textMuted">

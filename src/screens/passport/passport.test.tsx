@@ -29,7 +29,7 @@ async function openHistory(arrangeApi?: ArrangeApi) {
 }
 
 describe('stamps', () => {
-  it('shows the count and the way to the next badge', async () => {
+  it('shows the count and the stamps remaining to the next badge', async () => {
     await openWithStamp();
 
     expect(screen.getByLabelText('1 of 3 breweries stamped')).toBeOnTheScreen();

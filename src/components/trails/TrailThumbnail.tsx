@@ -13,8 +13,8 @@ import { buildPathData, getCenteredViewBox } from '../map/svgPath';
 const paddingPixels = 12;
 const maxLargeDotCount = 8;
 
-/** A thumbnail of a trail's shape, with stamped stops in amber. */
-export function TrailSketch({ stops, size }: { stops: TrailStop[]; size: Size }) {
+/** A trail's shape, with stamped stops in amber. */
+export function TrailThumbnail({ stops, size }: { stops: TrailStop[]; size: Size }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const stamps = useStampsByBreweryId();

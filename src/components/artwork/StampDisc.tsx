@@ -2,10 +2,10 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fixedColors } from '../../styles/colors';
 import { lightTheme, ThemeContext } from '../../styles/theme';
-import { StampArtwork } from '../artwork/StampArtwork';
+import { StampArtwork } from './StampArtwork';
 
-/** A stamp on a disc of passport paper, for dark backgrounds. */
-export function StampMedallion({ size, ...stampProps }: ComponentProps<typeof StampArtwork>) {
+/** A stamp on a light disc, for dark backgrounds. */
+export function StampDisc({ size, ...stampProps }: ComponentProps<typeof StampArtwork>) {
   return (
     <View style={[styles.disc, { width: size, height: size, borderRadius: size / 2 }]}>
       <ThemeContext value={lightTheme}>

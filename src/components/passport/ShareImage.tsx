@@ -10,16 +10,16 @@ import { formatDate } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/text';
 import { Cover } from '../artwork/Cover';
 import { Logo } from '../artwork/Logo';
+import { StampDisc } from '../artwork/StampDisc';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
-import { StampMedallion } from './StampMedallion';
 
 export interface Visit {
   checkIn: CheckIn;
   brewery: Pick<Brewery, 'id' | 'name' | 'city'>;
 }
 
-interface SharePostcardProps extends Visit {
+interface ShareImageProps extends Visit {
   ref: Ref<View>;
   photoUri: string | undefined;
   onPhotoLoadEnd(): void;
@@ -29,19 +29,19 @@ const pictureHeight = 200;
 const stampSize = 132;
 
 /** The image that is shared. It looks the same in every theme and at every text size. */
-export function SharePostcard({
+export function ShareImage({
   ref,
   checkIn,
   brewery,
   photoUri,
   onPhotoLoadEnd,
-}: SharePostcardProps) {
+}: ShareImageProps) {
   const { t } = useTranslation();
   const timeZone = useStampsByBreweryId().get(brewery.id)?.timeZone;
   return (
     <ThemeContext value={brandTheme}>
       {/* Android cannot capture a view that was flattened away. */}
-      <View ref={ref} collapsable={false} style={styles.postcard}>
+      <View ref={ref} collapsable={false} style={styles.container}>
         <View>
           <Cover id={brewery.id} style={styles.picture} />
           {photoUri ? (
@@ -55,7 +55,7 @@ export function SharePostcard({
           ) : null}
         </View>
         <Column align="center" style={styles.details}>
-          <StampMedallion
+          <StampDisc
             breweryId={brewery.id}
             name={brewery.name}
             city={brewery.city}
@@ -84,7 +84,7 @@ export function SharePostcard({
 }
 
 const styles = StyleSheet.create({
-  postcard: { backgroundColor: fixedColors.brandBackground },
+  container: { backgroundColor: fixedColors.brandBackground },
   picture: { height: pictureHeight },
   details: { marginTop: -stampSize / 2, padding: spacing.lg },
 });
