@@ -66,6 +66,10 @@ export const selectPendingEntries = createSelector(selectOwnEntries, entries =>
   entries.filter(isPending),
 );
 
+export function selectHasPendingCheckIn(state: RootState, breweryId: string): boolean {
+  return selectPendingEntries(state).some(entry => entry.brewery.id === breweryId);
+}
+
 export const selectEntriesWithUnsentPhoto = createSelector(selectOwnEntries, entries =>
   entries.filter(entry => entry.outcome && entry.photo),
 );

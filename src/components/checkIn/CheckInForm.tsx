@@ -9,7 +9,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { constraints } from '../../lib/api/generated/constraints';
 import type { Brewery, CheckInRules } from '../../lib/api/generated/endpoints';
 import type { LocalPhoto } from '../../services/fileServices';
-import { selectPendingEntries } from '../../store/checkInQueueSlice';
+import { selectHasPendingCheckIn } from '../../store/checkInQueueSlice';
 import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../common/Banner';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -35,7 +35,7 @@ export function CheckInForm({ brewery, rules }: { brewery: Brewery; rules: Check
   );
   const position = useCheckInPosition(!isSubmitted, rules.maxAccuracyM);
   const hasPendingCheckIn = useAppSelector(state =>
-    selectPendingEntries(state).some(entry => entry.brewery.id === brewery.id),
+    selectHasPendingCheckIn(state, brewery.id),
   );
   const submission = useFormSubmit(form, async ({ note }) => {
     Keyboard.dismiss();

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,12 +6,15 @@ import { useNow } from '../../hooks/useNow';
 import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
 import type { Brewery, BreweryDirectory } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
+import { selectHasPendingCheckIn } from '../../store/checkInQueueSlice';
+import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/metrics';
 import { measureMeters, type Position } from '../../utils/distance';
 import { millisecondsPerMinute } from '../../utils/timeZone';
 import { StampedMark } from '../brewery/StampedMark';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Surface } from '../common/Surface';
 
@@ -34,28 +38,38 @@ export function NearbyCheckIns({ directory, position }: NearbyCheckInsProps) {
   ));
 }
 
+function useVisitStatus(breweryId: string, intervalHours: number) {
+  const stamp = useStampsByBreweryId().get(breweryId);
+  const hasPendingCheckIn = useAppSelector(state => selectHasPendingCheckIn(state, breweryId));
+  const intervalStartMs =
+    useNow(millisecondsPerMinute) - intervalHours * 60 * millisecondsPerMinute;
+  if (hasPendingCheckIn) {
+    return 'queued';
+  }
+  if (!stamp) {
+    return 'newStamp';
+  }
+  return Date.parse(stamp.stampedAt) > intervalStartMs ? 'justStamped' : 'repeatVisit';
+}
+
 function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHours: number }) {
   const { t } = useTranslation(['discover', 'brewery']);
   const navigation = useAppNavigation();
-  const stamp = useStampsByBreweryId().get(brewery.id);
-  const intervalStartMs =
-    useNow(millisecondsPerMinute) - intervalHours * 60 * millisecondsPerMinute;
-  const isJustStamped = stamp !== undefined && Date.parse(stamp.stampedAt) > intervalStartMs;
-  const visitKind = stamp ? 'repeatVisit' : 'newStamp';
+  const status = useVisitStatus(brewery.id, intervalHours);
   return (
     <Surface variant="brand" padding="none" style={styles.card}>
       <Row gap="md">
         <Column fill gap="none">
           <AppText variant="caption" color="textMuted">
-            {t(`here.${isJustStamped ? 'justStamped' : visitKind}`)}
+            {t(`here.${status}`)}
           </AppText>
           <AppText variant="subheading" numberOfLines={2}>
             {brewery.name}
           </AppText>
         </Column>
-        {isJustStamped ? (
-          <StampedMark />
-        ) : (
+        {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
+{status === 'justStamped' && <StampedMark />}
+{(status === 'newStamp' || status === 'repeatVisit') && (
           <Button
             label={t('brewery:checkIn')}
             accessibilityLabel={t('here.checkInAt', { name: brewery.name })}

@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
 import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
 import type { CheckIn } from '../../lib/api/generated/endpoints';
@@ -16,11 +16,11 @@ import { Cover } from '../artwork/Cover';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
-import { Column, layoutStyles, Row } from '../common/Layout';
-import { Sheet } from '../common/Sheet';
+import { Column, Row } from '../common/Layout';
 import { Surface } from '../common/Surface';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
+import { PhotoSheet } from './PhotoSheet';
 import { ShareCheckInSheet } from './ShareCheckInSheet';
 import { useDeleteCheckIn } from './useDeleteCheckIn';
 
@@ -88,11 +88,7 @@ export function HistoryRow({ checkIn }: { checkIn: CheckIn }) {
       {openSheet === 'share' && (
         <ShareCheckInSheet checkIn={checkIn} brewery={brewery} onClose={closeSheet} />
       )}
-      {openSheet === 'photo' && (
-        <Sheet title={name} layout="fixed" onClose={closeSheet}>
-          <Image source={{ uri: photoUrl }} resizeMode="contain" style={layoutStyles.fill} />
-        </Sheet>
-      )}
+      {openSheet === 'photo' && photoUrl ? <PhotoSheet breweryName={name} photoUrl={photoUrl} onClose={closeSheet} /> : null}
     </Surface>
   );
 }

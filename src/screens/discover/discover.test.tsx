@@ -7,6 +7,7 @@ import {
   pecanHollowPosition,
   type DeviceState,
 } from '../../../dev/fakes/deviceState';
+import { launchAsVisitor, submitCheckIn } from '../../../dev/testing/checkInFlow';
 import {
   advanceTime,
   createTestApp,
@@ -294,6 +295,15 @@ describe('"You’re here"', () => {
     await app.setDeviceState({ position: createFixNear(pecanHollowPosition, 151) });
 
     expect(screen.queryByText(/^You’re here/)).toBeNull();
+  });
+
+  it('offers no second check-in while one is queued', async () => {
+    await submitCheckIn(await launchAsVisitor({ isOnline: false }));
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('You’re here · check-in queued')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Check in/ })).toBeNull();
   });
 
   it('offers no second check-in right after the stamp', async () => {

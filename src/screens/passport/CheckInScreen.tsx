@@ -6,12 +6,14 @@ import { EmptyView } from '../../components/common/EmptyView';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Skeleton } from '../../components/common/Skeleton';
+import { useFindBreweryAction } from '../../components/passport/useFindBreweryAction';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
 import { useListBreweriesQuery } from '../../lib/api/generated/endpoints';
 import type { RouteProps } from '../../navigation/appNavigation';
 
 export function CheckInScreen({ route }: RouteProps<'CheckIn'>) {
   const { t } = useTranslation('checkIn');
+  const findBreweryAction = useFindBreweryAction();
   const directoryQuery = useListBreweriesQuery();
   const member = useBreweriesById().get(route.params.breweryId);
   // The last known value keeps the form and its result open if the brewery leaves the directory.
@@ -34,6 +36,7 @@ export function CheckInScreen({ route }: RouteProps<'CheckIn'>) {
             tone="points"
             title={t('unavailable.title')}
             message={t('unavailable.message')}
+action={findBreweryAction}
           />
         )}
       </QueryBoundary>

@@ -122,6 +122,14 @@ describe('position', () => {
   });
 });
 
+it('leads to Discover from a brewery that takes no check-ins', async () => {
+  await openCheckIn(await launchAsVisitor(), 'unknown');
+
+  await pressButton('Find a brewery');
+
+  expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen();
+});
+
 describe('form', () => {
   it('checks in when the camera is denied', async () => {
     const app = await openForm({ cameraPermission: 'blocked' });

@@ -112,6 +112,16 @@ describe('history', () => {
     expect(await screen.findByText('No check-ins yet')).toBeOnTheScreen();
   });
 
+  it('loads a failed photo again on Retry', async () => {
+    await openHistory(api => (api.passport.checkIns[0].photoUrl = 'https://api.example.com/media/1'));
+    await pressButton('View photo from Grackle & Grain');
+    fireEvent(screen.getByLabelText('Your photo from Grackle & Grain'), 'error');
+
+    await pressButton('Retry');
+
+    expect(screen.getByLabelText('Your photo from Grackle & Grain')).toBeOnTheScreen();
+  });
+
   it('says that deleting needs a connection', async () => {
     const app = await openHistory();
     await app.setDeviceState({ isOnline: false });
