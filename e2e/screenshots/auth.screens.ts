@@ -15,6 +15,12 @@ test('sign-in and registration', async ({ app }) => {
   await app.getButton('Yes, I’m 21 or older').click();
   await captureScreen(app, 'auth/sign-in');
 
+  await app.getField('Email').fill('nobody@example.com');
+  await app.getField('Password').fill('incorrect');
+  await app.getButton('Sign in').click();
+  await expect(app.getText('No account uses that email')).toBeVisible();
+  await captureScreen(app, 'auth/sign-in-unknown-email');
+
   await app.setDeviceState({ isOnline: false });
   await app.getField('Email').fill(accounts.visitor.email);
   await app.getField('Password').fill(accounts.visitor.password);

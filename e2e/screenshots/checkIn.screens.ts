@@ -8,7 +8,7 @@ import {
   registerVisitor,
 } from '../support/server';
 import { expect, test } from '../support/test';
-import { captureScreen } from './captureScreen';
+import { captureScreen, interceptApi } from './captureScreen';
 
 test('new stamp', async ({ app }) => {
   const session = await registerVisitor();
@@ -63,6 +63,43 @@ test('out of range and offline', async ({ app }) => {
   await app.getButton('Queue it anyway').click();
   await expect(app.getHeading('Check-in queued')).toBeVisible();
   await captureScreen(app, 'check-in/queued');
+
+  await app.getButton('Done').click();
+  await app.setDeviceState({ position: createFixNear(pecanHollowPosition) });
+  await expect(app.getText('You’re here · check-in queued')).toBeVisible();
+  await captureScreen(app, 'discover/list-queued');
+});
+
+test('denied permissions', async ({ app }) => {
+  await launchOnCheckIn(app, await registerVisitor(), {
+    locationPermission: 'requestable',
+    permissionAnswer: 'requestable',
+    cameraPermission: 'blocked',
+  });
+  await app.getButton('Allow location').click();
+  await expect(app.getHeading('Check-in needs your location')).toBeVisible();
+  await captureScreen(app, 'check-in/location-denied');
+
+  await app.setDeviceState({ permissionAnswer: 'granted' });
+  await app.getButton('Allow location').click();
+  await app.getButton('Take photo').click();
+  await expect(app.getText(/^Camera access is off/)).toBeVisible();
+  await captureScreen(app, 'check-in/camera-denied');
+});
+
+test('check-in without a brewery', async ({ app }) => {
+  const session = await registerVisitor();
+  await app.launch({ session });
+  await app.openScreen('CheckIn', { breweryId: 'unknown' });
+  await expect(app.getButton('Find a brewery')).toBeVisible();
+  await captureScreen(app, 'check-in/unavailable');
+
+  for (const response of ['pending', 'error'] as const) {
+    await interceptApi(app, '/breweries', response);
+    await app.launch({ session });
+    await app.openScreen('CheckIn', { breweryId: 'unknown' });
+    await captureScreen(app, `check-in/${response}`);
+  }
 });
 
 const locationStates = {

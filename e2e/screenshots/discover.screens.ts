@@ -1,4 +1,5 @@
-import { findBrewery, logInAs, registerVisitor } from '../support/server';
+import type { BreweryDirectory } from '../../src/lib/api/generated/endpoints';
+import { callApi, findBrewery, logInAs, registerVisitor } from '../support/server';
 import { expect, test } from '../support/test';
 import { captureScreen, interceptApi } from './captureScreen';
 
@@ -29,6 +30,10 @@ test('discover map', async ({ app }) => {
 
   await app.setDeviceState({ position: 'unavailable' });
   await captureScreen(app, 'discover/map-state');
+
+  await app.setDeviceState({ isOnline: false });
+  await app.getField('Search breweries').fill('zzz');
+  await captureScreen(app, 'discover/map-no-matches-offline');
 });
 
 test('discover location prompts', async ({ app }) => {
@@ -48,8 +53,28 @@ for (const response of ['pending', 'error'] as const) {
     await interceptApi(app, '/breweries', response);
     await app.launch({ session: await logInAs('visitor') });
     await captureScreen(app, `discover/${response}`);
+
+    await app.openScreen('BreweryDetail', { breweryId: 'unknown' });
+    await captureScreen(app, `discover/brewery-${response}`);
+
+    await app.openScreen('Trip');
+    await captureScreen(app, `discover/trip-${response}`);
   });
 }
+
+test('discover without breweries', async ({ app }) => {
+  const session = await registerVisitor();
+  await app.launch({ session });
+  await app.page.getByRole('checkbox', { name: 'Saved' }).click();
+  await expect(app.getHeading('Nothing saved yet')).toBeVisible();
+  await captureScreen(app, 'discover/no-saved');
+
+  const directory = await callApi<BreweryDirectory>(session, 'GET', '/breweries');
+  await interceptApi(app, '/breweries', { json: { ...directory, items: [] } });
+  await app.launch({ session });
+  await expect(app.getHeading('No breweries yet')).toBeVisible();
+  await captureScreen(app, 'discover/empty');
+});
 
 test('discover along a trip', async ({ app }) => {
   await app.launch({ session: await logInAs('visitor') });
@@ -70,6 +95,9 @@ test('brewery detail', async ({ app }) => {
   await app.launch({ session, link: `brewerycheck://breweries/${brewery.id}` });
   await expect(app.getHeading(brewery.name)).toBeVisible();
   await captureScreen(app, 'discover/brewery');
+
+  await app.setDeviceState({ isOnline: false });
+  await captureScreen(app, 'discover/brewery-offline');
 
   await app.getButton(/All hours/).click();
   await app.getButton(/^Website/).scrollIntoViewIfNeeded();

@@ -36,10 +36,22 @@ test('events without data', async ({ app }) => {
     await app.launch({ session: await logInAs('visitor') });
     await app.openTab('Events');
     await captureScreen(app, `events/list-${state}`);
-  }
 
-  await app.openScreen('EventDetail', { eventId: 'ended' });
-  await captureScreen(app, 'events/detail-missing');
+    await app.openScreen('EventDetail', { eventId: 'ended' });
+    await captureScreen(app, `events/detail-${state}`);
+  }
+});
+
+test('event offline with notifications denied', async ({ app }) => {
+  await app.launch({ session: await logInAs('visitor'), device: { notificationsPermission: 'blocked' } });
+  await app.openTab('Events');
+  await app.getText('Barrel release night').click();
+  await app.setDeviceState({ isOnline: false });
+  await captureScreen(app, 'events/detail-offline');
+
+  await app.getButton('Remind me').click();
+  await expect(app.getButton('Open Settings')).toBeVisible();
+  await captureScreen(app, 'events/reminder-denied');
 });
 
 test('admin events', async ({ app }) => {

@@ -1,6 +1,7 @@
+import type { Passport } from '../../src/lib/api/generated/endpoints';
 import { launchOnCheckIn, nearbyBreweryName } from '../support/checkInFlow';
 import type { PreviewApp } from '../support/PreviewApp';
-import { earnStamps, logInAs, registerVisitor } from '../support/server';
+import { callApi, earnStamps, logInAs, registerVisitor } from '../support/server';
 import { expect, test } from '../support/test';
 import { captureScreen, interceptApi } from './captureScreen';
 
@@ -33,6 +34,17 @@ test('full passport', async ({ app }) => {
   await captureScreen(app, 'passport/points');
 });
 
+test('stamp of a former member', async ({ app }) => {
+  const session = await logInAs('visitor');
+  const passport = await callApi<Passport>(session, 'GET', '/passport');
+  passport.stamps[0].isFormerMember = true;
+  await interceptApi(app, '/passport', { json: passport });
+  await app.launch({ session, link });
+  await app.getButton(`Stamp from ${passport.stamps[0].breweryName}`).click();
+  await expect(app.getText('Former member')).toBeVisible();
+  await captureScreen(app, 'passport/former-member');
+});
+
 test('queue and history', async ({ app }) => {
   const session = await registerVisitor();
   await earnStamps(session, 7);
@@ -51,6 +63,16 @@ test('queue and history', async ({ app }) => {
   await openSection(app, 'History');
   await expect(app.getButton(/^View photo/)).toBeVisible();
   await captureScreen(app, 'passport/history');
+
+  await app.page.route('**/media/*', route => route.abort(), { times: 1 });
+  await app.getButton(/^View photo/).click();
+  await expect(app.getHeading('That photo didn’t load')).toBeVisible();
+  await captureScreen(app, 'passport/photo-error');
+
+  await app.getButton('Retry').click();
+  await expect(app.page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+  await captureScreen(app, 'passport/photo');
+  await app.getButton('Close').click();
 
   await app.getButton(`Delete check-in at ${nearbyBreweryName}`).click();
   await captureScreen(app, 'passport/history-delete');
@@ -93,3 +115,15 @@ test('empty, loading and error', async ({ app }) => {
   await expect(app.getButton('Retry')).toBeVisible();
   await captureScreen(app, 'passport/error');
 });
+
+for (const response of ['pending', 'error'] as const) {
+  test(`history and points ${response}`, async ({ app }) => {
+    await interceptApi(app, '/{checkins,ledger}', response);
+    await app.launch({ session: await logInAs('visitor'), link });
+    await openSection(app, 'History');
+    await captureScreen(app, `passport/history-${response}`);
+
+    await app.openScreen('PointsActivity');
+    await captureScreen(app, `passport/points-${response}`);
+  });
+}

@@ -42,6 +42,10 @@ test('first trail', async ({ app }) => {
   await captureScreen(app, 'trails/new');
 
   await app.getField('Trail name').fill('Birthday weekend');
+  await app.getButton('Add stop').click();
+  await captureScreen(app, 'trails/add-stop');
+
+  await app.getButton('Close').click();
   await addStop(app, 'Pecan Hollow Brewing');
   await addStop(app, 'Cedar Fever Beer Co.');
   await addStop(app, 'Moontower Aleworks');
@@ -70,12 +74,27 @@ test('trail dialogs', async ({ app }) => {
   await captureScreen(app, 'trails/delete');
 });
 
+test('missing trail and offline list', async ({ app }) => {
+  await app.launch({ session: await logInAs('visitor') });
+  await app.openTab('Trails');
+  await app.openScreen('TrailDetail', { trailId: 'deleted' });
+  await expect(app.getHeading('This trail is gone')).toBeVisible();
+  await captureScreen(app, 'trails/detail-missing');
+
+  await app.getButton('Go back').click();
+  await app.setDeviceState({ isOnline: false });
+  await captureScreen(app, 'trails/list-offline');
+});
+
 for (const response of ['pending', 'error'] as const) {
   test(`trail list ${response}`, async ({ app }) => {
     await interceptApi(app, '/*trails', response);
     await app.launch({ session: await logInAs('visitor') });
     await app.openTab('Trails');
     await captureScreen(app, `trails/list-${response}`);
+
+    await app.openScreen('TrailDetail', { trailId: 'unknown' });
+    await captureScreen(app, `trails/detail-${response}`);
   });
 }
 

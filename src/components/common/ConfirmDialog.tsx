@@ -61,13 +61,14 @@ export function ConfirmDialog({
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, isDark }) => ({
   dialog: {
     flexGrow: 0,
     borderRadius: radii.hero,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.background,
+    // In the dark theme the scrim is as dark as `background`.
+    backgroundColor: isDark ? colors.surface : colors.background,
   },
-  content: { gap: spacing.xl, padding: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
 }));

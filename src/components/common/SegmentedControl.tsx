@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { minTouchTarget, radii, spacing } from '../../styles/metrics';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -16,8 +17,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, isLargeText && styles.wrappingTrack]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -53,6 +55,7 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: minTouchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,

@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -25,11 +26,12 @@ export const DiscoverActions = memo(({ view, onViewChange }: DiscoverActionsProp
   const { t } = useTranslation('discover');
   const navigation = useAppNavigation();
   const isStaff = useCurrentUser().role === 'staff';
-  const isCompact = useWindowDimensions().width < minWindowWidths[isStaff ? 'staff' : 'visitor'];
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < minWindowWidths[isStaff ? 'staff' : 'visitor'];
   const otherView = view === 'list' ? 'map' : 'list';
   return (
     <>
-      {isCompact ? (
+      {isNarrow || isLargeText ? (
         <IconButton
           icon={otherView === 'map' ? MapIcon : List}
           label={t(`views.${otherView}`)}

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
 import type { Brewery, BreweryDirectory } from '../../lib/api/generated/endpoints';
@@ -15,7 +16,7 @@ import { StampedMark } from '../brewery/StampedMark';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { Column, layoutStyles, Row } from '../common/Layout';
 import { Surface } from '../common/Surface';
 
 interface NearbyCheckInsProps {
@@ -55,11 +56,12 @@ function useVisitStatus(breweryId: string, intervalHours: number) {
 function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHours: number }) {
   const { t } = useTranslation(['discover', 'brewery']);
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const status = useVisitStatus(brewery.id, intervalHours);
   return (
     <Surface variant="brand" padding="none" style={styles.card}>
-      <Row gap="md">
-        <Column fill gap="none">
+      <Row gap="md" wrap={isLargeText}>
+        <Column gap="none" style={isLargeText ? styles.fullWidth : layoutStyles.fill}>
           <AppText variant="caption" color="textMuted">
             {t(`here.${status}`)}
           </AppText>
@@ -75,7 +77,7 @@ function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHour
             accessibilityLabel={t('here.checkInAt', { name: brewery.name })}
             size="small"
             onPress={() => navigation.navigate('CheckIn', { breweryId: brewery.id })}
-            style={styles.button}
+            style={isLargeText && styles.fullWidth}
           />
         )}
       </Row>
@@ -85,5 +87,5 @@ function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHour
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  button: { maxWidth: '45%' },
+  fullWidth: { width: '100%' },
 });

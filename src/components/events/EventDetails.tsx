@@ -9,7 +9,7 @@ import { useExternalLinks } from '../../hooks/useExternalLinks';
 import type { Brewery, Event } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { useServices } from '../../services/ServicesContext';
-import { radii } from '../../styles/metrics';
+import { radii, spacing } from '../../styles/metrics';
 import { formatDate, formatDateTime } from '../../utils/dateFormat';
 import { formatTimeRange, isMultiDay } from '../../utils/eventSchedule';
 import { getBoundsOf } from '../../utils/mapBounds';
@@ -120,6 +120,6 @@ function VenueSection({ event: { id, venue, lat, lng } }: { event: Event }) {
 
 const styles = StyleSheet.create({
   cover: { height: 180, borderRadius: radii.hero },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
   map: { height: 180 },
 });

@@ -47,10 +47,10 @@ it('keeps a segment that crosses the view with both ends outside it', () => {
 });
 
 it.each([
-  [1, '200 ft'],
-  [20, '2,000 ft'],
-  [23, '1 mi'],
-  [3000, '100 mi'],
+  [1, '200\u00a0ft'],
+  [20, '2,000\u00a0ft'],
+  [23, '1\u00a0mi'],
+  [3000, '100\u00a0mi'],
 ])('labels the scale bar at %d m per pixel as %s', (metersPerPixel, expectedLabel) => {
   expect(getScaleBar(metersPerPixel, 72).label).toBe(expectedLabel);
 });

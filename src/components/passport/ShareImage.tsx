@@ -25,7 +25,6 @@ interface ShareImageProps extends Visit {
   onPhotoLoadEnd(): void;
 }
 
-const pictureHeight = 200;
 const stampSize = 132;
 
 /** The image that is shared. It looks the same in every theme and at every text size. */
@@ -85,6 +84,6 @@ export function ShareImage({
 
 const styles = StyleSheet.create({
   container: { backgroundColor: fixedColors.brandBackground },
-  picture: { height: pictureHeight },
+  picture: { width: '100%', aspectRatio: 16 / 9 },
   details: { marginTop: -stampSize / 2, padding: spacing.lg },
 });
