@@ -20,7 +20,9 @@ test('acceptance check 3: with location denied, a ZIP sorts the list', async ({ 
   await app.getField('ZIP code').fill('78701');
 
   await expect(app.getText(/Sorted from 78701$/)).toBeVisible();
-  await expect.poll(() => listRowTexts(app)).toContain('Pecan Hollow Brewing, Austin · 1.1\u00a0mi');
+  await expect
+    .poll(() => listRowTexts(app))
+    .toContain('Pecan Hollow Brewing, Austin · 1.1\u00a0mi');
   const distances = (await listRowTexts(app)).map(text =>
     Number(text.match(/([\d.]+)\smi$/)?.[1] ?? 0),
   );
@@ -39,7 +41,9 @@ test('a saved brewery follows the account to a new phone', async ({ app }) => {
   await app.launch({ session });
   await app.page.getByRole('checkbox', { name: 'Saved' }).click();
 
-  await expect.poll(() => listRowTexts(app)).toEqual(['Caliche Flats Brewing, Marfa · 376\u00a0mi']);
+  await expect
+    .poll(() => listRowTexts(app))
+    .toEqual(['Caliche Flats Brewing, Marfa · 376\u00a0mi']);
 });
 
 test('a pin’s card opens the brewery', async ({ app }) => {

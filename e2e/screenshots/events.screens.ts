@@ -43,7 +43,10 @@ test('events without data', async ({ app }) => {
 });
 
 test('event offline with notifications denied', async ({ app }) => {
-  await app.launch({ session: await logInAs('visitor'), device: { notificationsPermission: 'blocked' } });
+  await app.launch({
+    session: await logInAs('visitor'),
+    device: { notificationsPermission: 'blocked' },
+  });
   await app.openTab('Events');
   await app.getText('Barrel release night').click();
   await app.setDeviceState({ isOnline: false });

@@ -12,5 +12,8 @@ export function useScrollOverflow() {
     onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
     onContentSizeChange: (_width, height) => setContentHeight(height),
   };
-  return { hasOverflow: contentHeight - viewportHeight > roundingTolerancePixels, measurementProps };
+  return {
+    hasOverflow: contentHeight - viewportHeight > roundingTolerancePixels,
+    measurementProps,
+  };
 }

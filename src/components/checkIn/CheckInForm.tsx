@@ -34,9 +34,7 @@ export function CheckInForm({ brewery, rules }: { brewery: Brewery; rules: Check
     rules,
   );
   const position = useCheckInPosition(!isSubmitted, rules.maxAccuracyM);
-  const hasPendingCheckIn = useAppSelector(state =>
-    selectHasPendingCheckIn(state, brewery.id),
-  );
+  const hasPendingCheckIn = useAppSelector(state => selectHasPendingCheckIn(state, brewery.id));
   const submission = useFormSubmit(form, async ({ note }) => {
     Keyboard.dismiss();
     const fix = await position.acquireFix();

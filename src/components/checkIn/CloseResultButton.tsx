@@ -16,4 +16,3 @@ export function CloseResultButton({ variant }: Pick<ButtonProps, 'variant'>) {
     />
   );
 }
-

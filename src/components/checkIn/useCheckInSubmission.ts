@@ -70,6 +70,7 @@ export function useCheckInSubmission(brewery: Brewery, rules: CheckInRules) {
     submitCheckIn,
     resetSubmission,
     isSubmitted: checkInId !== undefined,
-    resultEntry: !isAwaitingResponse || hasResponseTimedOut || wasSubmittedOffline ? entry : undefined,
+    resultEntry:
+      !isAwaitingResponse || hasResponseTimedOut || wasSubmittedOffline ? entry : undefined,
   };
 }

@@ -70,5 +70,10 @@ const useStyles = defineStyles(({ colors, isDark }) => ({
     // In the dark theme the scrim is as dark as `background`.
     backgroundColor: isDark ? colors.surface : colors.background,
   },
-  content: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  content: {
+    gap: spacing.xl,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
 }));

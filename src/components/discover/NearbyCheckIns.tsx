@@ -70,8 +70,8 @@ function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHour
           </AppText>
         </Column>
         {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
-{status === 'justStamped' && <StampedMark />}
-{(status === 'newStamp' || status === 'repeatVisit') && (
+        {status === 'justStamped' && <StampedMark />}
+        {(status === 'newStamp' || status === 'repeatVisit') && (
           <Button
             label={t('brewery:checkIn')}
             accessibilityLabel={t('here.checkInAt', { name: brewery.name })}

@@ -38,7 +38,11 @@ export function getZoomButtonsBox(mapSize: Size): Box {
  * Returns a corner that no pin covers, or undefined. An interactive map has one candidate, so that
  * the scale bar does not change corners during a pan.
  */
-export function findScaleBarBox(mapSize: Size, pinBoxes: Box[], isInteractive: boolean): Box | undefined {
+export function findScaleBarBox(
+  mapSize: Size,
+  pinBoxes: Box[],
+  isInteractive: boolean,
+): Box | undefined {
   const candidates = isInteractive ? [corners.topLeft] : [corners.topLeft, corners.bottomLeft];
   return candidates
     .map(corner => getCornerBox(scaleBarSize, mapSize, corner))

@@ -31,7 +31,9 @@ export function OutlineMap(props: MapProps) {
   const pinBoxes = nearbyPins.map(pin => getPinBox(pin, drawnCamera));
   const scaleBarBox = findScaleBarBox(size, pinBoxes, isInteractive);
   const zoomButtonsBox = isInteractive ? getZoomButtonsBox(size) : undefined;
-  const labelObstacles = [...pinBoxes, scaleBarBox, zoomButtonsBox].filter(box => box !== undefined);
+  const labelObstacles = [...pinBoxes, scaleBarBox, zoomButtonsBox].filter(
+    box => box !== undefined,
+  );
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that another one covers can report an empty layout.

@@ -14,5 +14,9 @@ export function doBoxesOverlap(first: Box, second: Box, gap = 0): boolean {
 
 export function getPinBox(pin: MapPin, camera: Camera): Box {
   const diameter = getPinDiameter(pin);
-  return { ...toPixelOffset(projectPosition(pin.position), camera), width: diameter, height: diameter };
+  return {
+    ...toPixelOffset(projectPosition(pin.position), camera),
+    width: diameter,
+    height: diameter,
+  };
 }

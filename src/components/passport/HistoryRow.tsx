@@ -88,7 +88,9 @@ export function HistoryRow({ checkIn }: { checkIn: CheckIn }) {
       {openSheet === 'share' && (
         <ShareCheckInSheet checkIn={checkIn} brewery={brewery} onClose={closeSheet} />
       )}
-      {openSheet === 'photo' && photoUrl ? <PhotoSheet breweryName={name} photoUrl={photoUrl} onClose={closeSheet} /> : null}
+      {openSheet === 'photo' && photoUrl ? (
+        <PhotoSheet breweryName={name} photoUrl={photoUrl} onClose={closeSheet} />
+      ) : null}
     </Surface>
   );
 }

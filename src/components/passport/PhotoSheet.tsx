@@ -31,12 +31,20 @@ export function PhotoSheet({ breweryName, photoUrl, onClose }: PhotoSheetProps) 
           tone="points"
           title={t('history.photoFailedTitle')}
           message={t('history.photoFailedMessage')}
-          action={{ label: t('common:actions.retry'), icon: RotateCw, onPress: () => setStatus('loading') }}
+          action={{
+            label: t('common:actions.retry'),
+            icon: RotateCw,
+            onPress: () => setStatus('loading'),
+          }}
         />
       ) : (
         <Surface padding="none" style={layoutStyles.fill}>
           {status === 'loading' && (
-            <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} style={StyleSheet.absoluteFill} />
+            <ActivityIndicator
+              aria-label={t('common:loading')}
+              color={colors.primary}
+              style={StyleSheet.absoluteFill}
+            />
           )}
           <Image
             accessible

@@ -28,13 +28,7 @@ interface ShareImageProps extends Visit {
 const stampSize = 132;
 
 /** The image that is shared. It looks the same in every theme and at every text size. */
-export function ShareImage({
-  ref,
-  checkIn,
-  brewery,
-  photoUri,
-  onPhotoLoadEnd,
-}: ShareImageProps) {
+export function ShareImage({ ref, checkIn, brewery, photoUri, onPhotoLoadEnd }: ShareImageProps) {
   const { t } = useTranslation();
   const timeZone = useStampsByBreweryId().get(brewery.id)?.timeZone;
   return (

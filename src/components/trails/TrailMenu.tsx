@@ -52,7 +52,9 @@ export function TrailMenu({ list, trail }: TrailMenuProps) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'rename' && <RenameTrailSheet list={list} trail={trail} onClose={closeSheet} />}
+      {openSheet === 'rename' && (
+        <RenameTrailSheet list={list} trail={trail} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -36,7 +36,7 @@ export function CheckInScreen({ route }: RouteProps<'CheckIn'>) {
             tone="points"
             title={t('unavailable.title')}
             message={t('unavailable.message')}
-action={findBreweryAction}
+            action={findBreweryAction}
           />
         )}
       </QueryBoundary>

@@ -113,7 +113,9 @@ describe('history', () => {
   });
 
   it('loads a failed photo again on Retry', async () => {
-    await openHistory(api => (api.passport.checkIns[0].photoUrl = 'https://api.example.com/media/1'));
+    await openHistory(
+      api => (api.passport.checkIns[0].photoUrl = 'https://api.example.com/media/1'),
+    );
     await pressButton('View photo from Grackle & Grain');
     fireEvent(screen.getByLabelText('Your photo from Grackle & Grain'), 'error');
 
