@@ -10,7 +10,8 @@ interface AppTextProps extends TextProps {
 }
 
 /** Text that is already large scales less, as the platforms' own title styles do. */
-const maxScaledFontSize = 44;
+const maxScaledFontSize = 36;
+const minScaleLimit = 1.3;
 
 export function AppText({
   variant = 'body',
@@ -23,7 +24,7 @@ export function AppText({
   const variantStyle = textVariants[variant];
   return (
     <Text
-      maxFontSizeMultiplier={maxScaledFontSize / variantStyle.fontSize}
+      maxFontSizeMultiplier={Math.max(maxScaledFontSize / variantStyle.fontSize, minScaleLimit)}
       style={[variantStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -4,6 +4,7 @@ import { createContext, useContext, useEffect, useState, type PropsWithChildren 
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { brandScheme } from '../../styles/colors';
 import { buttonHeight, radii, screenMargin, spacing } from '../../styles/metrics';
 import { brandTheme, ThemeContext } from '../../styles/theme';
@@ -52,15 +53,17 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
 function ToastView({ message, isError, action, onDismiss }: Toast & { onDismiss(): void }) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   return (
     <ThemeContext value={brandTheme}>
       <Row
         role="alert"
+        wrap
         style={[styles.toast, !action && styles.passThrough, { top: insets.top + topOffset }]}
       >
         <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'primary'} />
-        <AppText variant="bodySmall" style={styles.message}>
+        <AppText variant="bodySmall" style={[styles.message, isLargeText && styles.wideMessage]}>
           {message}
         </AppText>
         {action && (
@@ -68,6 +71,7 @@ function ToastView({ message, isError, action, onDismiss }: Toast & { onDismiss(
             label={action.label}
             variant="text"
             size="small"
+            style={styles.action}
             onPress={() => {
               onDismiss();
               action.onPress();
@@ -85,6 +89,8 @@ const styles = StyleSheet.create({
     left: screenMargin,
     right: screenMargin,
     minHeight: buttonHeight,
+    alignContent: 'center',
+    rowGap: 0,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
@@ -93,5 +99,8 @@ const styles = StyleSheet.create({
     boxShadow: `0 6px 20px ${brandScheme.shadow}`,
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // An action that does not fit beside this basis moves under the message.
+  message: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.md },
+  wideMessage: { flexBasis: '80%' },
+  action: { marginLeft: 'auto' },
 });

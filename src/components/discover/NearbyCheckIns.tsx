@@ -56,12 +56,13 @@ function useVisitStatus(breweryId: string, intervalHours: number) {
 function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHours: number }) {
   const { t } = useTranslation(['discover', 'brewery']);
   const navigation = useAppNavigation();
-  const isLargeText = useIsLargeText();
   const status = useVisitStatus(brewery.id, intervalHours);
+  const canCheckIn = status === 'newStamp' || status === 'repeatVisit';
+  const isStacked = useIsLargeText() && canCheckIn;
   return (
     <Surface variant="brand" padding="none" style={styles.card}>
-      <Row gap="md" wrap={isLargeText}>
-        <Column gap="none" style={isLargeText ? styles.fullWidth : layoutStyles.fill}>
+      <Row gap="md" wrap={isStacked}>
+        <Column gap="none" style={isStacked ? styles.fullWidth : layoutStyles.fill}>
           <AppText variant="caption" color="textMuted">
             {t(`here.${status}`)}
           </AppText>
@@ -71,13 +72,13 @@ function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHour
         </Column>
         {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
         {status === 'justStamped' && <StampedMark />}
-        {(status === 'newStamp' || status === 'repeatVisit') && (
+        {canCheckIn && (
           <Button
             label={t('brewery:checkIn')}
             accessibilityLabel={t('here.checkInAt', { name: brewery.name })}
             size="small"
             onPress={() => navigation.navigate('CheckIn', { breweryId: brewery.id })}
-            style={isLargeText && styles.fullWidth}
+            style={isStacked && styles.fullWidth}
           />
         )}
       </Row>

@@ -1,10 +1,11 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SearchOrigin } from '../../hooks/useSearchOrigin';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { layoutStyles, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { useNearMeAction } from './useNearMeAction';
 
 function getSortKind({ locality, position, locationStatus }: SearchOrigin) {
@@ -18,8 +19,8 @@ export function SortSummary({ origin, matchCount }: { origin: SearchOrigin; matc
   const { t } = useTranslation('discover');
   const selectNearMe = useNearMeAction(origin);
   return (
-    <Row>
-      <AppText variant="caption" color="textMuted" style={layoutStyles.fill}>
+    <Row gap="none" wrap>
+      <AppText variant="caption" color="textMuted" style={styles.summary}>
         {joinDetails(
           t('breweryCount', { count: matchCount }),
           t(`sort.${getSortKind(origin)}`, { name: origin.locality?.name }),
@@ -37,3 +38,5 @@ export function SortSummary({ origin, matchCount }: { origin: SearchOrigin; matc
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: '55%' } });

@@ -1,5 +1,6 @@
 import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { EmptyView } from '../../components/common/EmptyView';
 import { Column, Row } from '../../components/common/Layout';
@@ -58,7 +59,7 @@ function PointsTotals() {
             {t('ledger.balance')}
           </AppText>
         </Column>
-        <Column accessible gap="xs" align="flex-end">
+        <Column accessible gap="xs" align="flex-end" style={styles.lifetime}>
           <AppText variant="heading">{formatNumber(pointsLifetime)}</AppText>
           <AppText variant="caption" color="textMuted">
             {t('ledger.lifetime')}
@@ -68,3 +69,5 @@ function PointsTotals() {
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ lifetime: { marginLeft: 'auto' } });
