@@ -1,6 +1,10 @@
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 const { configure } = require('@testing-library/react-native');
+const { Dimensions } = require('react-native');
+
+// React Native's Jest preset reports a fontScale of 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 jest.mock(
   'react-native-safe-area-context',
