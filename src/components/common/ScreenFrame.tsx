@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { useStatusBarStyle } from '../../hooks/useStatusBarStyle';
 import { screenMargin, spacing } from '../../styles/metrics';
 import { brandTheme, ThemeContext, useTheme } from '../../styles/theme';
@@ -46,6 +47,9 @@ export function ScreenFrame({
     paddingTop: layout === 'edgeToEdge' ? 0 : insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
+  const { hasOverflow, measurementProps } = useScrollOverflow();
+  // The divider marks the edge at which the footer clips scrolling content.
+  const dividerColor = theme.colors[hasOverflow || layout !== 'scroll' ? 'border' : 'background'];
   useStatusBarStyle(theme.isDark ? 'light' : 'dark');
 
   return (
@@ -64,6 +68,7 @@ export function ScreenFrame({
             <FormScrollView
               refreshControl={refreshControl}
               contentContainerStyle={styles.scrollContent}
+              {...measurementProps}
             >
               {children}
             </FormScrollView>
@@ -73,7 +78,7 @@ export function ScreenFrame({
             </Column>
           )}
           {footer ? (
-            <Column gap="sm" style={styles.footer}>
+            <Column gap="sm" style={[styles.footer, { borderColor: dividerColor }]}>
               {footer}
             </Column>
           ) : null}
@@ -91,5 +96,10 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   margins: { paddingHorizontal: screenMargin },
-  footer: { paddingHorizontal: screenMargin, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    paddingHorizontal: screenMargin,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+  },
 });
