@@ -4,6 +4,7 @@ package mail
 import (
 	"context"
 	netmail "net/mail"
+	"strings"
 
 	"brewerycheck.org/server/internal/apperror"
 )
@@ -16,14 +17,17 @@ type Message struct {
 	HTMLBody string `json:"htmlBody"`
 }
 
-// Sender is handed in by the entry point.
+// Sender is injected by the entry point.
 type Sender interface {
 	SendMessage(ctx context.Context, message Message) error
 }
 
 // ValidateAddress returns an error of the field "email" unless email is a bare RFC 5322 address.
+// Like the API's Email schema, which sign-in enforces, it requires a dot in the domain.
 func ValidateAddress(email string) error {
-	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
+	address, err := netmail.ParseAddress(email)
+	_, domain, _ := strings.Cut(email, "@")
+	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
 		return apperror.NewFieldError("email", "Enter an email address like name@example.com")
 	}
 	return nil

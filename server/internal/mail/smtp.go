@@ -59,16 +59,21 @@ func buildClientOptions(smtpURL *url.URL) []gomail.Option {
 	return options
 }
 
-// SendMessage implements Sender.
+// SendMessage implements Sender. Its errors omit message.To, because the log and Redis store them.
 func (s *SMTPSender) SendMessage(ctx context.Context, message Message) error {
 	email := gomail.NewMsg()
-	if err := errors.Join(email.From(s.fromAddress), email.To(message.To)); err != nil {
-		return fmt.Errorf("set mail addresses: %w", err)
+	if email.From(s.fromAddress) != nil || email.To(message.To) != nil {
+		return errors.New("set mail addresses: the sender or the recipient is not an RFC 5322 address")
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.TextBody)
 	email.AddAlternativeString(gomail.TypeTextHTML, message.HTMLBody)
-	if err := s.client.DialAndSendWithContext(ctx, email); err != nil {
+	err := s.client.DialAndSendWithContext(ctx, email)
+	if sendError, isSendError := errors.AsType[*gomail.SendError](err); isSendError {
+		return fmt.Errorf("send mail over SMTP: %s: reply_code=%d enhanced_status=%s",
+			sendError.Reason, sendError.ErrorCode(), sendError.EnhancedStatusCode())
+	}
+	if err != nil {
 		return fmt.Errorf("send mail over SMTP: %w", err)
 	}
 	return nil
