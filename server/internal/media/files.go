@@ -34,7 +34,7 @@ func (s *Service) OpenFile(mediaID uuid.UUID, rendition Rendition) (*os.File, er
 		return nil, apperror.ErrNotFound
 	}
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", errStorageUnavailable, err)
+		return nil, newStorageError(err)
 	}
 	return file, nil
 }
@@ -67,8 +67,19 @@ func (s *Service) writeRendition(mediaID uuid.UUID, rendition Rendition, bitmap 
 func (s *Service) removeFiles(mediaID uuid.UUID) {
 	for _, rendition := range []Rendition{RenditionFull, RenditionSmall} {
 		if err := os.Remove(s.buildPath(mediaID, rendition)); err != nil && !errors.Is(err, fs.ErrNotExist) {
-			// Unwrap drops the path, which holds the image's secret ID.
-			s.logger.Warn("remove media file", "rendition", rendition, "error", errors.Unwrap(err))
+			s.logger.Warn("remove media file", "rendition", rendition, "error", stripPath(err))
 		}
 	}
+}
+
+func newStorageError(fileError error) error {
+	return fmt.Errorf("%w: MEDIA_DIRECTORY: %w", errStorageUnavailable, stripPath(fileError))
+}
+
+// stripPath keeps a file's path, which holds the image's secret ID, out of the log.
+func stripPath(err error) error {
+	if pathError, isPathError := errors.AsType[*fs.PathError](err); isPathError {
+		return fmt.Errorf("%s: %w", pathError.Op, pathError.Err)
+	}
+	return err
 }

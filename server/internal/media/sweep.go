@@ -30,7 +30,7 @@ func (s *Service) SweepUnreferenced(ctx context.Context) error {
 	}
 	pathsByID, err := s.listFilesBefore(cutoff)
 	if err != nil {
-		return fmt.Errorf("list MEDIA_DIRECTORY: %w", err)
+		return fmt.Errorf("list MEDIA_DIRECTORY: %w", stripPath(err))
 	}
 	existingIDs, err := s.db.ListExistingMediaIDs(ctx, slices.Collect(maps.Keys(pathsByID)))
 	if err != nil {
@@ -42,7 +42,7 @@ func (s *Service) SweepUnreferenced(ctx context.Context) error {
 	for _, filePaths := range pathsByID {
 		for _, filePath := range filePaths {
 			if err := os.Remove(filePath); err != nil && !errors.Is(err, fs.ErrNotExist) {
-				return fmt.Errorf("remove unreferenced media file: %w", errors.Unwrap(err))
+				return fmt.Errorf("remove unreferenced media file: %w", stripPath(err))
 			}
 		}
 	}

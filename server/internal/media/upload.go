@@ -28,7 +28,7 @@ func (s *Service) StoreUpload(ctx context.Context, ownerID uuid.UUID, upload io.
 	// A temporary file keeps the uploads that wait for a decoder out of memory.
 	spoolFile, err := s.createSpoolFile()
 	if err != nil {
-		return uuid.Nil, fmt.Errorf("%w: %w", errStorageUnavailable, err)
+		return uuid.Nil, newStorageError(err)
 	}
 	defer os.Remove(spoolFile.Name())
 	defer spoolFile.Close()
@@ -44,7 +44,7 @@ func (s *Service) StoreUpload(ctx context.Context, ownerID uuid.UUID, upload io.
 	for rendition, bitmap := range renditions {
 		if err := s.writeRendition(mediaID, rendition, bitmap); err != nil {
 			s.removeFiles(mediaID)
-			return uuid.Nil, fmt.Errorf("%w: %w", errStorageUnavailable, err)
+			return uuid.Nil, newStorageError(err)
 		}
 	}
 	if err := s.insertRow(ctx, mediaID, ownerID); err != nil {
@@ -64,7 +64,7 @@ func (s *Service) createSpoolFile() (*os.File, error) {
 func copyUpload(spoolFile *os.File, upload io.Reader) error {
 	byteCount, err := io.Copy(spoolFile, io.LimitReader(upload, maxUploadBytes+1))
 	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError {
-		return fmt.Errorf("%w: %w", errStorageUnavailable, err)
+		return newStorageError(err)
 	}
 	if byteCount > maxUploadBytes {
 		return errFileTooLarge

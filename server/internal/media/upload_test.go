@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"brewerycheck.org/server/dev/apptest"
+	"brewerycheck.org/server/internal/media"
 )
 
 func TestUploadMedia_RotatesEveryOrientationUpright(t *testing.T) {
@@ -119,12 +120,27 @@ func TestUploadMedia_AsksForARetryWhileDecodersAreBusy(t *testing.T) {
 	assert.Equal(t, "10", response.Header.Get("Retry-After"))
 }
 
+// replaceMediaDirectoryWithFile denies access also to root, which permission bits do not.
+func replaceMediaDirectoryWithFile(env *apptest.Environment) {
+	mediaDirectory := env.Options.Settings.MediaDirectory
+	require.NoError(env.T, os.RemoveAll(mediaDirectory))
+	require.NoError(env.T, os.WriteFile(mediaDirectory, nil, 0o600))
+}
+
+func TestOpenFile_ReportsAFailureWithoutTheSecretID(t *testing.T) {
+	env := apptest.Start(t)
+	replaceMediaDirectoryWithFile(env)
+	mediaID := uuid.New()
+
+	_, err := env.App.Media.OpenFile(mediaID, media.RenditionFull)
+
+	require.ErrorContains(t, err, "MEDIA_DIRECTORY")
+	assert.NotContains(t, err.Error(), mediaID.String())
+}
+
 func TestUploadMedia_AsksForARetryWhenTheDirectoryIsUnwritable(t *testing.T) {
 	env := apptest.Start(t)
-	// A file in place of the directory also stops root, which permission bits do not.
-	mediaDirectory := env.Options.Settings.MediaDirectory
-	require.NoError(t, os.RemoveAll(mediaDirectory))
-	require.NoError(t, os.WriteFile(mediaDirectory, nil, 0o600))
+	replaceMediaDirectoryWithFile(env)
 
 	response := env.CreateVisitor().UploadImage(createUprightImage())
 
