@@ -1,7 +1,10 @@
 package app
 
 import (
+	"context"
 	"errors"
+	"fmt"
+	"log/slog"
 
 	"github.com/redis/go-redis/v9"
 )
@@ -29,4 +32,17 @@ func (c redisConnector) createClient() *redis.Client {
 
 func (c redisConnector) MakeRedisClient() any {
 	return c.createClient()
+}
+
+// SetRedisLogger replaces go-redis's process-wide logger, which writes plain text. Call it before Start.
+func SetRedisLogger(logger *slog.Logger) {
+	redis.SetLogger(redisLogger{logger: logger})
+}
+
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, arguments...))
 }

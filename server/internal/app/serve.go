@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -18,7 +19,7 @@ const (
 	maxHeaderBytes    = 16 << 10
 )
 
-// ServeHTTP serves handler until ctx ends, and then lets the requests in progress finish.
+// ServeHTTP serves handler until ctx ends, and then gives the requests in progress shutdownTimeout.
 func ServeHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	httpServer := &http.Server{
 		Handler:           handler,
@@ -39,5 +40,10 @@ func ServeHTTP(ctx context.Context, listener net.Listener, handler http.Handler,
 	}
 	shutdownContext, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
 	defer cancel()
-	return httpServer.Shutdown(shutdownContext)
+	err := httpServer.Shutdown(shutdownContext)
+	if errors.Is(err, context.DeadlineExceeded) {
+		logger.Warn("close connections with unfinished requests", "shutdown_timeout", shutdownTimeout.String())
+		return httpServer.Close()
+	}
+	return err
 }
