@@ -10,7 +10,7 @@ import (
 	"brewerycheck.org/server/dev/fakes"
 )
 
-// controls exposes the stand-ins to the end-to-end tests under /dev/.
+// controls exposes the fakes to the end-to-end tests under /dev/.
 type controls struct {
 	clock *fakes.Clock
 	mail  *fakes.Mail

@@ -1,4 +1,4 @@
-// Command dev runs the server with stand-ins, demo data and control routes.
+// Command dev runs the server with fakes, demo data and control routes.
 package main
 
 import (
@@ -69,7 +69,7 @@ func runServer(ctx context.Context) error {
 	}
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
-	standIns := controls{clock: fakes.NewRunningClock(), mail: &fakes.Mail{Output: os.Stdout}, push: &fakes.Push{}}
+	devControls := controls{clock: fakes.NewRunningClock(), mail: &fakes.Mail{Output: os.Stdout}, push: &fakes.Push{}}
 	application, err := app.Start(ctx, app.Options{
 		Settings: config.Server{
 			Database:       config.Database{DatabaseURL: devDatabase.url},
@@ -79,9 +79,9 @@ func runServer(ctx context.Context) error {
 			MediaDirectory: cmp.Or(os.Getenv("MEDIA_DIRECTORY"), filepath.Join(".data", devDatabase.name)),
 		},
 		Logger:     logger,
-		Clock:      standIns.clock,
-		Mail:       standIns.mail,
-		WrapPush:   standIns.push.Wrap,
+		Clock:      devControls.clock,
+		Mail:       devControls.mail,
+		WrapPush:   devControls.push.Wrap,
 		BcryptCost: bcrypt.MinCost,
 	})
 	if err != nil {
@@ -90,11 +90,11 @@ func runServer(ctx context.Context) error {
 	defer application.Close()
 
 	// Ctrl-C waits for the seeding, because a partly seeded database would never be completed.
-	if err := demo.SeedIfEmpty(context.WithoutCancel(ctx), application, standIns.clock, *accountsPath); err != nil {
+	if err := demo.SeedIfEmpty(context.WithoutCancel(ctx), application, devControls.clock, *accountsPath); err != nil {
 		return errors.Join(err, errors.New("seeding failed; start again with -reset"))
 	}
 	fmt.Println("API ready at", application.PublicURL)
-	return app.ServeHTTP(ctx, listener, standIns.wrapHandler(application.Handler), logger)
+	return app.ServeHTTP(ctx, listener, devControls.wrapHandler(application.Handler), logger)
 }
 
 // startInProcessRedis returns the URL of a miniredis that runs until the process exits.

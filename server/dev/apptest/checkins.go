@@ -18,7 +18,7 @@ const metersPerDegreeOfLatitude = 6_371_000 * math.Pi / 180
 // CreateBrewery inserts an active member in Austin.
 func (e *Environment) CreateBrewery(name string) sqlcgen.Brewery {
 	e.T.Helper()
-	brewery, err := e.App.DB.CreateBrewery(context.Background(), sqlcgen.CreateBreweryParams{
+	brewery, err := e.App.DB.SaveBrewery(context.Background(), sqlcgen.SaveBreweryParams{
 		ID: uuid.New(), Name: name, Address: "1400 E 5th St", City: "Austin", Zip: "78702", Lat: 30.2626, Lng: -97.7276,
 		Region: sqlcgen.RegionCentralTexas, TimeZone: "America/Chicago", IsMember: true,
 	})

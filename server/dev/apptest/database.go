@@ -7,6 +7,7 @@ import (
 	"os"
 	"strconv"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/peterldowns/pgtestdb"
@@ -17,7 +18,11 @@ import (
 	"brewerycheck.org/server/migrations"
 )
 
-const defaultTestDatabaseURL = "postgres://localhost:5432/postgres"
+const (
+	defaultTestDatabaseURL = "postgres://localhost:5432/postgres"
+	lockWaitTimeout        = 30 * time.Second
+	lockPollInterval       = 10 * time.Millisecond
+)
 
 // CreateDatabase clones a migrated template on the server at TEST_DATABASE_URL and returns the
 // clone's URL. The clone is dropped when the test passes.
@@ -61,4 +66,13 @@ func QueryValue[Value any](e *Environment, query string, arguments ...any) Value
 	var value Value
 	require.NoError(e.T, e.App.DB.Pool.QueryRow(context.Background(), query, arguments...).Scan(&value))
 	return value
+}
+
+// WaitForBlockedQuery returns once a query on the test's database is waiting for a lock.
+func (e *Environment) WaitForBlockedQuery() {
+	e.T.Helper()
+	isBlocked := func() bool {
+		return QueryValue[bool](e, "SELECT EXISTS (SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')")
+	}
+	require.Eventually(e.T, isBlocked, lockWaitTimeout, lockPollInterval)
 }

@@ -23,7 +23,7 @@ import (
 // StartTime is where every test's clock starts: Wednesday, noon in Central time.
 var StartTime = time.Date(2027, time.January, 13, 18, 0, 0, 0, time.UTC)
 
-// Environment is a running server with its stand-ins.
+// Environment is a running server with its fakes.
 type Environment struct {
 	T       testing.TB
 	App     *app.App
@@ -64,7 +64,7 @@ func Start(t *testing.T, overrides ...func(*app.Options)) *Environment {
 	return environment.StartInstance()
 }
 
-// StartInstance starts a server that shares e's database, Redis, media directory and stand-ins.
+// StartInstance starts a server that shares e's database, Redis, media directory and fakes.
 func (e *Environment) StartInstance() *Environment {
 	e.T.Helper()
 	application, err := app.Start(context.Background(), e.Options)

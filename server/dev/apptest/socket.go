@@ -2,6 +2,7 @@ package apptest
 
 import (
 	"strings"
+	"testing"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -14,6 +15,7 @@ const socketReadTimeout = 20 * time.Second
 
 // Socket is a client's websocket.
 type Socket struct {
+	t          testing.TB
 	connection *websocket.Conn
 }
 
@@ -26,7 +28,25 @@ func (c *Client) OpenSocket() Socket {
 	response.Body.Close()
 	t.Cleanup(func() { connection.Close() })
 	require.NoError(t, connection.WriteJSON(JSON{"accessToken": c.AccessToken}))
-	return Socket{connection: connection}
+	return Socket{t: t, connection: connection}
+}
+
+// OpenReadySocket connects and reads the ready message.
+func (c *Client) OpenReadySocket() Socket {
+	socket := c.OpenSocket()
+	message, err := socket.ReadMessage()
+	require.NoError(socket.t, err)
+	require.Equal(socket.t, api.LiveMessageTypeReady, message.Type)
+	return socket
+}
+
+// ReadInvalidatedTags requires that the next message is an invalidation.
+func (s Socket) ReadInvalidatedTags() []string {
+	s.t.Helper()
+	message, err := s.ReadMessage()
+	require.NoError(s.t, err)
+	require.NotNil(s.t, message.Tags)
+	return *message.Tags
 }
 
 // ReadMessage waits for the next message, or for the error that closes the socket.

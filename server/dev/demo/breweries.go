@@ -13,7 +13,7 @@ import (
 const staffBreweryIndex = 1
 
 // namedBreweries have fixed positions, which the preview's controls and the end-to-end tests use.
-var namedBreweries = []sqlcgen.CreateBreweryParams{
+var namedBreweries = []sqlcgen.SaveBreweryParams{
 	{Name: "Pecan Hollow Brewing", Address: "1400 E 5th St", City: "Austin", Zip: "78702", Lat: 30.2626, Lng: -97.7276},
 	{Name: "Grackle & Grain", Address: "1108 Pedernales St", City: "Austin", Zip: "78702", Lat: 30.2601, Lng: -97.7148},
 	{Name: "Low Water Barrel House", Address: "215 Barton Springs Rd", City: "Austin", Zip: "78704", Lat: 30.2578, Lng: -97.7499},
@@ -40,7 +40,7 @@ func (s *seeder) seedBreweries(ctx context.Context) error {
 		params.WebsiteURL = new(fmt.Sprintf("https://taproom%d.example.com", index+1))
 		params.IsMember = true
 
-		brewery, err := s.app.DB.CreateBrewery(ctx, params)
+		brewery, err := s.app.DB.SaveBrewery(ctx, params)
 		if err != nil {
 			return fmt.Errorf("insert brewery name=%q: %w", params.Name, err)
 		}
@@ -49,12 +49,12 @@ func (s *seeder) seedBreweries(ctx context.Context) error {
 	return nil
 }
 
-func (s *seeder) inventBreweries() []sqlcgen.CreateBreweryParams {
+func (s *seeder) inventBreweries() []sqlcgen.SaveBreweryParams {
 	stemOrder := s.random.Perm(len(breweryNameStems))
-	var invented []sqlcgen.CreateBreweryParams
+	var invented []sqlcgen.SaveBreweryParams
 	for _, city := range cities {
 		for range city.breweryCount {
-			invented = append(invented, sqlcgen.CreateBreweryParams{
+			invented = append(invented, sqlcgen.SaveBreweryParams{
 				Name:    breweryNameStems[stemOrder[len(invented)]] + " " + pickRandom(s.random, breweryNameSuffixes),
 				Address: fmt.Sprintf("%d %s", 100+s.random.IntN(3900), pickRandom(s.random, streetNames)),
 				City:    city.name,

@@ -1,4 +1,4 @@
-// Package fakes holds the stand-ins that the development server and the tests hand in.
+// Package fakes holds the test doubles that the development server and the tests inject.
 package fakes
 
 import (

@@ -38,11 +38,13 @@ func (s *Service) eraseUser(ctx context.Context, tx *database.Tx, user sqlcgen.U
 	if err := prize.CancelOpenOrders(ctx, tx, user.ID, now); err != nil {
 		return err
 	}
-	if err := tx.EraseUserRecords(ctx, sqlcgen.EraseUserRecordsParams{UserID: user.ID, Email: user.Email}); err != nil {
-		return fmt.Errorf("erase records of user_id=%s: %w", user.ID, err)
-	}
+	// AnonymizeUser changes a unique key, so it waits for every transaction that has inserted a row for
+	// the user. EraseUserRecords then sees those rows.
 	if err := tx.AnonymizeUser(ctx, sqlcgen.AnonymizeUserParams{ID: user.ID, DeletedAt: now}); err != nil {
 		return fmt.Errorf("anonymize user_id=%s: %w", user.ID, err)
+	}
+	if err := tx.EraseUserRecords(ctx, sqlcgen.EraseUserRecordsParams{UserID: user.ID, Email: user.Email}); err != nil {
+		return fmt.Errorf("erase records of user_id=%s: %w", user.ID, err)
 	}
 	if err := points.SyncVisibility(ctx, tx, user.ID); err != nil {
 		return err
@@ -51,7 +53,7 @@ func (s *Service) eraseUser(ctx context.Context, tx *database.Tx, user sqlcgen.U
 		return err
 	}
 	tx.AfterCommit(func() {
-		s.Realtime.InvalidateForAll("adminOrders", "adminSummary", "adminUsers")
+		s.Realtime.InvalidateForAll("adminOrders", "adminSummary", "adminUsers", "prizes", "stampReviews", "support")
 		// The user's other phones refetch, are refused, and erase their caches.
 		s.Realtime.InvalidateForUser(user.ID, "me")
 	})

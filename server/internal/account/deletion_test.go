@@ -11,6 +11,9 @@ import (
 
 	"brewerycheck.org/server/api"
 	"brewerycheck.org/server/dev/apptest"
+	"brewerycheck.org/server/internal/database"
+	"brewerycheck.org/server/internal/database/sqlcgen"
+	"brewerycheck.org/server/internal/notification"
 )
 
 func deleteAccount(client *apptest.Client) *apptest.Response {
@@ -59,6 +62,32 @@ func TestDeleteMe_LeavesOtherAccountsIntact(t *testing.T) {
 	assert.ElementsMatch(t, expectedTables, findTablesContaining(env, personalMarker))
 	assert.ElementsMatch(t, listTablesReferringToUsers(env), findTablesContaining(env, otherVisitor.User.ID.String()))
 	assert.Len(t, env.ListMediaFiles(), 6)
+}
+
+func TestDeleteMe_ErasesANotificationCommittedDuringTheDeletion(t *testing.T) {
+	env := apptest.Start(t)
+	visitor := env.CreateVisitor()
+	responses := make(chan *apptest.Response, 1)
+
+	require.NoError(t, env.App.DB.RunInTransaction(t.Context(), func(tx *database.Tx) error {
+		content := notification.Content{Kind: sqlcgen.NotificationKindDeal, Title: personalMarker}
+		err := env.App.Deals.Notifications.NotifyUsers(t.Context(), tx, content, visitor.User.ID)
+		go func() { responses <- deleteAccount(visitor) }()
+		env.WaitForBlockedQuery()
+		return err
+	}))
+
+	(<-responses).RequireSuccess()
+	assert.Empty(t, findTablesContaining(env, personalMarker))
+}
+
+func TestDeleteMe_InvalidatesTheAdminQueuesAndTheStock(t *testing.T) {
+	env := apptest.Start(t)
+	socket := env.CreateAdmin().OpenReadySocket()
+
+	deleteAccount(env.CreateVisitor()).RequireSuccess()
+
+	assert.Subset(t, socket.ReadInvalidatedTags(), []string{"adminOrders", "prizes", "stampReviews", "support"})
 }
 
 func TestDeleteMe_KeepsTheLedgerTotal(t *testing.T) {

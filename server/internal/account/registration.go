@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"fmt"
-	"strings"
 	"unicode/utf8"
 
 	"brewerycheck.org/server/internal/apperror"
@@ -11,6 +10,7 @@ import (
 	"brewerycheck.org/server/internal/database/sqlcgen"
 	"brewerycheck.org/server/internal/mail"
 	"brewerycheck.org/server/internal/shortcode"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 const (
@@ -108,9 +108,8 @@ func (s *Service) insertUser(ctx context.Context, tx *database.Tx, params sqlcge
 	}
 }
 
-// normalizeDisplayName trims the name and collapses its runs of Unicode white space.
 func normalizeDisplayName(typedName string) (string, error) {
-	displayName := strings.Join(strings.Fields(typedName), " ")
+	displayName := whitespace.Collapse(typedName)
 	if utf8.RuneCountInString(displayName) < minDisplayNameLength {
 		return "", apperror.NewFieldError("displayName", fmt.Sprintf("Use at least %d characters", minDisplayNameLength))
 	}

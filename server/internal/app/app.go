@@ -25,7 +25,7 @@ import (
 
 const defaultSocketPingInterval = 30 * time.Second
 
-// Options is what an entry point hands in.
+// Options holds the dependencies that an entry point injects.
 type Options struct {
 	Settings config.Server
 	Logger   *slog.Logger

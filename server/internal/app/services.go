@@ -24,7 +24,7 @@ func (a *App) createServices(options Options, queue *jobs.Queue) {
 	if options.WrapPush != nil {
 		pushService = options.WrapPush(pushService)
 	}
-	notifications := &notification.Service{Clock: a.Clock, Push: pushService}
+	notifications := &notification.Service{Clock: a.Clock, Push: pushService, Realtime: a.Realtime}
 
 	a.Media = media.NewService(a.DB, a.Clock, a.Logger, options.Settings.MediaDirectory, a.PublicURL)
 	a.Accounts = &account.Service{
@@ -33,7 +33,7 @@ func (a *App) createServices(options Options, queue *jobs.Queue) {
 		BcryptCost: cmp.Or(options.BcryptCost, account.ProductionBcryptCost),
 	}
 	a.Badges = &badge.Service{DB: a.DB, Media: a.Media, Realtime: a.Realtime}
-	a.Breweries = &brewery.Service{DB: a.DB, Clock: a.Clock, Media: a.Media, Realtime: a.Realtime}
+	a.Breweries = &brewery.Service{DB: a.DB, Media: a.Media, Realtime: a.Realtime}
 	a.CheckIns = &checkin.Service{DB: a.DB, Clock: a.Clock, Media: a.Media, Notifications: notifications, Realtime: a.Realtime}
 	a.Confirmations = &confirmation.Service{DB: a.DB, Clock: a.Clock, Realtime: a.Realtime}
 	a.Deals = &deal.Service{DB: a.DB, Clock: a.Clock, Notifications: notifications, Realtime: a.Realtime}

@@ -24,6 +24,9 @@ const (
 	KindUnavailable
 )
 
+// RequiredFieldMessage is the field error of a missing or blank value.
+const RequiredFieldMessage = "This field is required"
+
 // Error is a refusal or failure that the client can act on.
 type Error struct {
 	Kind Kind

@@ -60,7 +60,6 @@ func mergeChanges(current sqlcgen.Brewery, changes Changes) (sqlcgen.SaveBrewery
 	return merged, nil
 }
 
-// movePin keeps a region or time zone that an admin chose, and lets a default one follow the pin.
 func movePin(brewery sqlcgen.Brewery, pin geo.Point) sqlcgen.Brewery {
 	previousPin := geo.Point{Lat: brewery.Lat, Lng: brewery.Lng}
 	if pin == previousPin {
@@ -68,11 +67,7 @@ func movePin(brewery sqlcgen.Brewery, pin geo.Point) sqlcgen.Brewery {
 	}
 	brewery.Lat, brewery.Lng = pin.Lat, pin.Lng
 	brewery.IsPinCorrected = true
-	if string(brewery.Region) == geo.GetDefaultRegion(previousPin) {
-		brewery.Region = sqlcgen.Region(geo.GetDefaultRegion(pin))
-	}
-	if brewery.TimeZone == geo.GetDefaultTimeZone(previousPin) {
-		brewery.TimeZone = geo.GetDefaultTimeZone(pin)
-	}
+	brewery.Region = sqlcgen.Region(geo.ResolveRegion(string(brewery.Region), previousPin, pin))
+	brewery.TimeZone = geo.ResolveTimeZone(brewery.TimeZone, previousPin, pin)
 	return brewery
 }

@@ -42,7 +42,7 @@ func (s *Service) UpdateBrewery(ctx context.Context, callerID, breweryID uuid.UU
 
 // lockBrewery locks the whole directory, because a row lock taken before it could deadlock with an import.
 func lockBrewery(ctx context.Context, tx *database.Tx, breweryID uuid.UUID) (sqlcgen.Brewery, error) {
-	if err := tx.LockDirectoryForEdit(ctx); err != nil {
+	if err := tx.LockDirectory(ctx); err != nil {
 		return sqlcgen.Brewery{}, fmt.Errorf("lock directory: %w", err)
 	}
 	brewery, err := tx.GetBrewery(ctx, breweryID)
@@ -68,10 +68,7 @@ func (s *Service) saveChanges(ctx context.Context, tx *database.Tx, callerID uui
 		return current, fmt.Errorf("save brewery_id=%s: %w", current.ID, err)
 	}
 
-	cacheTags := []string{"breweries"}
-	if saved.IsActive != current.IsActive || saved.Name != current.Name {
-		cacheTags = append(cacheTags, "passport", "trails", "featuredTrails", "deals", "events", "prizes")
-	}
-	tx.AfterCommit(func() { s.Realtime.InvalidateForAll(cacheTags...) })
+	// The trail, event and prize lists also have the tag "breweries".
+	tx.AfterCommit(func() { s.Realtime.InvalidateForAll("breweries", "deals", "passport") })
 	return saved, s.Media.DeleteUnreferenced(ctx, tx, current.PhotoMediaID)
 }

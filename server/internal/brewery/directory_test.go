@@ -61,6 +61,15 @@ func TestUpdateBrewery_KeepsOmittedFields(t *testing.T) {
 	assert.Equal(t, expectedBrewery, updateBrewery(admin, breweryID, apptest.JSON{"name": " Pecan Grove "}))
 }
 
+func TestUpdateBrewery_InvalidatesThePassportsThatShowItsCity(t *testing.T) {
+	env := apptest.Start(t)
+	socket := env.CreateVisitor().OpenReadySocket()
+
+	updateBrewery(env.CreateAdmin(), env.CreateBrewery("Pecan Hollow").ID, apptest.JSON{"city": "Manor"})
+
+	assert.Contains(t, socket.ReadInvalidatedTags(), "passport")
+}
+
 func TestUpdateBrewery_MarksOnlyAMovedPinAsCorrected(t *testing.T) {
 	env := apptest.Start(t)
 	admin, unmoved, moved := env.CreateAdmin(), env.CreateBrewery("Unmoved"), env.CreateBrewery("Moved")

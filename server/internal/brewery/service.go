@@ -2,7 +2,6 @@
 package brewery
 
 import (
-	"brewerycheck.org/server/internal/clock"
 	"brewerycheck.org/server/internal/database"
 	"brewerycheck.org/server/internal/media"
 	"brewerycheck.org/server/internal/realtime"
@@ -11,7 +10,6 @@ import (
 // Service runs the brewery operations.
 type Service struct {
 	DB       *database.DB
-	Clock    clock.Clock
 	Media    *media.Service
 	Realtime *realtime.Hub
 }

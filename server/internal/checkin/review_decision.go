@@ -44,6 +44,9 @@ func (s *Service) DecideReview(ctx context.Context, decision ReviewDecision) (sq
 		if err != nil {
 			return review, fmt.Errorf("set status=%s on review_id=%s: %w", status, decision.ReviewID, err)
 		}
+		if err := s.publishReviewChange(ctx, tx, review); err != nil {
+			return review, err
+		}
 		return review, s.applyDecision(ctx, tx, user, review)
 	})
 }
@@ -86,7 +89,7 @@ func (s *Service) applyDecision(ctx context.Context, tx *database.Tx, user sqlcg
 		}
 	}
 	tx.AfterCommit(func() {
-		s.Realtime.InvalidateForUser(user.ID, "stampReviews", "me", "passport", "checkIns", "ledger", "leaderboard")
+		s.Realtime.InvalidateForUser(user.ID, "me", "passport", "checkIns", "ledger", "leaderboard")
 	})
 	return s.notifyDecision(ctx, tx, review)
 }

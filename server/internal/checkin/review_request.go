@@ -66,8 +66,18 @@ func (s *Service) RequestReview(ctx context.Context, request ReviewRequest) (sql
 		if err != nil {
 			return review, fmt.Errorf("insert review for brewery_id=%s: %w", request.BreweryID, err)
 		}
-		return review, nil
+		return review, s.publishReviewChange(ctx, tx, review)
 	})
+}
+
+// publishReviewChange refreshes the visitor's and the admins' apps after tx commits.
+func (s *Service) publishReviewChange(ctx context.Context, tx *database.Tx, review sqlcgen.StampReview) error {
+	viewerIDs, err := tx.ListAdminAndOwnerIDs(ctx, &review.UserID)
+	if err != nil {
+		return fmt.Errorf("list viewers of review_id=%s: %w", review.ID, err)
+	}
+	tx.AfterCommit(func() { s.Realtime.InvalidateForUsers(viewerIDs, "stampReviews", "adminSummary") })
+	return nil
 }
 
 func buildReviewParams(request ReviewRequest, now time.Time) sqlcgen.CreateStampReviewParams {
@@ -76,7 +86,7 @@ func buildReviewParams(request ReviewRequest, now time.Time) sqlcgen.CreateStamp
 		UserID:     request.UserID,
 		BreweryID:  request.BreweryID,
 		Message:    strings.TrimSpace(request.Message),
-		CapturedAt: ResolveCaptureTime(request.CapturedAt, request.SentAt, now),
+		CapturedAt: resolveCaptureTime(request.CapturedAt, request.SentAt, now),
 		CreatedAt:  now,
 	}
 	if fix := request.Fix; fix != nil {
@@ -94,7 +104,7 @@ func validateReview(ctx context.Context, tx *database.Tx, review sqlcgen.CreateS
 	}
 	_, err := tx.GetActiveBreweryPosition(ctx, review.BreweryID)
 	if database.IsNoRows(err) {
-		return ErrBreweryUnavailable
+		return errBreweryUnavailable
 	}
 	if err != nil {
 		return fmt.Errorf("get active brewery_id=%s: %w", review.BreweryID, err)

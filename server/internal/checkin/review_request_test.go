@@ -36,6 +36,15 @@ func TestRequestStampReview_ShowsTheRecordedFixToTheAdmin(t *testing.T) {
 	assert.Equal(t, request.Fix, queue[0].Review.Fix)
 }
 
+func TestRequestStampReview_InvalidatesTheAdminQueue(t *testing.T) {
+	env := apptest.Start(t)
+	socket := env.CreateAdmin().OpenReadySocket()
+
+	requestReview(env.CreateVisitor(), newReview(env, env.CreateBrewery("Pecan Hollow").ID))
+
+	assert.Equal(t, []string{"stampReviews", "adminSummary"}, socket.ReadInvalidatedTags())
+}
+
 func TestRequestStampReview_CorrectsAWrongPhoneClock(t *testing.T) {
 	env := apptest.Start(t)
 	request := newReview(env, env.CreateBrewery("Pecan Hollow").ID)

@@ -22,16 +22,16 @@ const (
 )
 
 var (
-	ErrBreweryUnavailable = apperror.New(apperror.KindRefused, "brewery_unavailable", "This brewery isn’t taking check-ins")
-	ErrLowAccuracy        = apperror.New(apperror.KindRefused, "low_accuracy", "Your location isn’t precise enough")
-	ErrDistanceExceeded   = apperror.New(apperror.KindRefused, "distance_exceeded", "Move closer to the brewery")
-	ErrAlreadyCheckedIn   = apperror.New(apperror.KindConflict, "already_checked_in", "Already checked in today")
-	ErrExpired            = apperror.New(apperror.KindRefused, "check_in_expired", "This check-in is more than 12 hours old")
+	errBreweryUnavailable = apperror.New(apperror.KindRefused, "brewery_unavailable", "This brewery isn’t taking check-ins")
+	errLowAccuracy        = apperror.New(apperror.KindRefused, "low_accuracy", "Your location isn’t precise enough")
+	errDistanceExceeded   = apperror.New(apperror.KindRefused, "distance_exceeded", "Move closer to the brewery")
+	errAlreadyCheckedIn   = apperror.New(apperror.KindConflict, "already_checked_in", "Already checked in today")
+	errExpired            = apperror.New(apperror.KindRefused, "check_in_expired", "This check-in is more than 12 hours old")
 )
 
-// ResolveCaptureTime converts the phone's capturedAt to the server's clock. The phone's clock
+// resolveCaptureTime converts the phone's capturedAt to the server's clock. The phone's clock
 // error cancels out of sentAt − capturedAt. The result is never later than now.
-func ResolveCaptureTime(capturedAt time.Time, sentAt *time.Time, now time.Time) time.Time {
+func resolveCaptureTime(capturedAt time.Time, sentAt *time.Time, now time.Time) time.Time {
 	if sentAt != nil {
 		return now.Add(-max(sentAt.Sub(capturedAt), 0))
 	}
@@ -50,7 +50,7 @@ func validateRequest(ctx context.Context, tx *database.Tx, request Request, capt
 		return err
 	}
 	if now.Sub(captureTime) > MaxQueueAge {
-		return ErrExpired
+		return errExpired
 	}
 	return nil
 }
@@ -58,17 +58,17 @@ func validateRequest(ctx context.Context, tx *database.Tx, request Request, capt
 func validatePosition(ctx context.Context, tx *database.Tx, request Request) error {
 	pin, err := tx.GetActiveBreweryPosition(ctx, request.BreweryID)
 	if database.IsNoRows(err) {
-		return ErrBreweryUnavailable
+		return errBreweryUnavailable
 	}
 	if err != nil {
 		return fmt.Errorf("get position of brewery_id=%s: %w", request.BreweryID, err)
 	}
 	if request.Fix.AccuracyMeters > MaxAccuracyMeters {
-		return ErrLowAccuracy
+		return errLowAccuracy
 	}
 	distanceMeters := geo.ComputeDistanceMeters(request.Fix.Position, geo.Point(pin))
 	if distanceMeters > MaxDistanceMeters {
-		return ErrDistanceExceeded.WithDetail("distanceM", int(math.Ceil(distanceMeters)))
+		return errDistanceExceeded.WithDetail("distanceM", int(math.Ceil(distanceMeters)))
 	}
 	return nil
 }
@@ -86,5 +86,5 @@ func validateInterval(ctx context.Context, tx *database.Tx, request Request, cap
 	if err != nil {
 		return fmt.Errorf("find recent check-in at brewery_id=%s: %w", request.BreweryID, err)
 	}
-	return ErrAlreadyCheckedIn.WithDetail("nextCheckInAt", conflictingTime.Add(MinInterval))
+	return errAlreadyCheckedIn.WithDetail("nextCheckInAt", conflictingTime.Add(MinInterval))
 }

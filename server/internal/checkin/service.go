@@ -56,7 +56,7 @@ type Outcome struct {
 // returns its first outcome.
 func (s *Service) CreateCheckIn(ctx context.Context, request Request) (Outcome, error) {
 	now := s.Clock.Now()
-	captureTime := ResolveCaptureTime(request.CapturedAt, request.SentAt, now)
+	captureTime := resolveCaptureTime(request.CapturedAt, request.SentAt, now)
 
 	return database.QueryInTransaction(ctx, s.DB, func(tx *database.Tx) (Outcome, error) {
 		user, err := tx.LockUser(ctx, request.UserID)

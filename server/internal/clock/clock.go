@@ -7,7 +7,7 @@ import (
 	_ "time/tzdata"
 )
 
-// Clock is handed in by the entry point, so that tests control time.
+// Clock is injected by the entry point, so that tests control time.
 type Clock interface {
 	Now() time.Time
 }

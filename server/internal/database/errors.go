@@ -22,6 +22,16 @@ func IsConstraintViolation(err error, constraintName string) bool {
 	return isPostgresError && postgresError.ConstraintName == constraintName
 }
 
+// TranslateViolation returns the entry of errorsByConstraint that err violates, or else err.
+func TranslateViolation(err error, errorsByConstraint map[string]error) error {
+	for constraintName, translatedError := range errorsByConstraint {
+		if IsConstraintViolation(err, constraintName) {
+			return translatedError
+		}
+	}
+	return err
+}
+
 // IsTransient reports whether the operation can succeed on a retry: the connection failed or timed
 // out, PostgreSQL is restarting or overloaded, or it aborted the transaction.
 func IsTransient(err error) bool {

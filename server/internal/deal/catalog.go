@@ -13,13 +13,19 @@ import (
 	"brewerycheck.org/server/internal/notification"
 )
 
+var fieldErrorsByConstraint = map[string]error{
+	"deals_title_check":     apperror.NewFieldError("title", apperror.RequiredFieldMessage),
+	"deals_period_check":    apperror.NewFieldError("endsAt", "The end must be after the start"),
+	"deals_brewery_id_fkey": apperror.NewFieldError("breweryId", "Choose a brewery from the list"),
+}
+
 // SaveDeal creates the deal with params.ID, or replaces its fields.
 func (s *Service) SaveDeal(ctx context.Context, params sqlcgen.UpsertDealParams) (sqlcgen.DealSummary, error) {
 	params.Title = strings.TrimSpace(params.Title)
 	params.Terms = strings.TrimSpace(params.Terms)
 	return database.QueryInTransaction(ctx, s.DB, func(tx *database.Tx) (sqlcgen.DealSummary, error) {
 		if err := tx.UpsertDeal(ctx, params); err != nil {
-			return sqlcgen.DealSummary{}, toFieldError(fmt.Errorf("save deal_id=%s: %w", params.ID, err))
+			return sqlcgen.DealSummary{}, fmt.Errorf("save deal_id=%s: %w", params.ID, database.TranslateViolation(err, fieldErrorsByConstraint))
 		}
 		return s.publishChange(ctx, tx, params.ID)
 	})
@@ -70,17 +76,4 @@ func (s *Service) notifyFollowers(ctx context.Context, tx *database.Tx) (int, er
 		}
 	}
 	return len(startedDeals), nil
-}
-
-// toFieldError translates a violated constraint of the deals table, and returns any other err as is.
-func toFieldError(err error) error {
-	switch {
-	case database.IsConstraintViolation(err, "deals_title_check"):
-		return apperror.NewFieldError("title", "This field is required")
-	case database.IsConstraintViolation(err, "deals_period_check"):
-		return apperror.NewFieldError("endsAt", "The end must be after the start")
-	case database.IsConstraintViolation(err, "deals_brewery_id_fkey"):
-		return apperror.NewFieldError("breweryId", "Choose a brewery from the list")
-	}
-	return err
 }

@@ -17,6 +17,13 @@ import (
 	"brewerycheck.org/server/internal/optional"
 )
 
+var fieldErrorsByConstraint = map[string]error{
+	"events_title_check":     apperror.NewFieldError("title", apperror.RequiredFieldMessage),
+	"events_venue_check":     apperror.NewFieldError("venue", apperror.RequiredFieldMessage),
+	"events_period_check":    apperror.NewFieldError("endsAt", "The end must be after the start"),
+	"events_brewery_id_fkey": apperror.NewFieldError("breweryId", "Choose a brewery from the list"),
+}
+
 // SaveRequest is an event as an admin entered it.
 type SaveRequest struct {
 	// Fields may leave Region and TimeZone empty for their defaults. Its PhotoMediaID is ignored.
@@ -42,7 +49,7 @@ func (s *Service) SaveEvent(ctx context.Context, request SaveRequest) (sqlcgen.E
 		}
 		saved, err := tx.UpsertEvent(ctx, fields)
 		if err != nil {
-			return saved, toFieldError(fmt.Errorf("save event_id=%s: %w", fields.ID, err))
+			return saved, fmt.Errorf("save event_id=%s: %w", fields.ID, database.TranslateViolation(err, fieldErrorsByConstraint))
 		}
 		if err := s.Media.DeleteUnreferenced(ctx, tx, currentPhotoID); err != nil {
 			return saved, err
@@ -88,19 +95,4 @@ func normalizeFields(fields sqlcgen.UpsertEventParams) sqlcgen.UpsertEventParams
 	fields.Region = cmp.Or(fields.Region, sqlcgen.Region(geo.GetDefaultRegion(position)))
 	fields.TimeZone = cmp.Or(fields.TimeZone, geo.GetDefaultTimeZone(position))
 	return fields
-}
-
-// toFieldError translates a violated constraint of the events table, and returns any other err as is.
-func toFieldError(err error) error {
-	switch {
-	case database.IsConstraintViolation(err, "events_title_check"):
-		return apperror.NewFieldError("title", "This field is required")
-	case database.IsConstraintViolation(err, "events_venue_check"):
-		return apperror.NewFieldError("venue", "This field is required")
-	case database.IsConstraintViolation(err, "events_period_check"):
-		return apperror.NewFieldError("endsAt", "The end must be after the start")
-	case database.IsConstraintViolation(err, "events_brewery_id_fkey"):
-		return apperror.NewFieldError("breweryId", "Choose a brewery from the list")
-	}
-	return err
 }

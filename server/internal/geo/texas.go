@@ -61,6 +61,22 @@ func GetDefaultTimeZone(position Point) string {
 	return "America/Chicago"
 }
 
+// ResolveRegion returns the region after a pin moves. A default follows the pin, and a chosen one stays.
+func ResolveRegion(currentRegion string, from, to Point) string {
+	if currentRegion == GetDefaultRegion(from) {
+		return GetDefaultRegion(to)
+	}
+	return currentRegion
+}
+
+// ResolveTimeZone is ResolveRegion for the time zone.
+func ResolveTimeZone(currentTimeZone string, from, to Point) string {
+	if currentTimeZone == GetDefaultTimeZone(from) {
+		return GetDefaultTimeZone(to)
+	}
+	return currentTimeZone
+}
+
 // texasOutline follows the state line from a few miles outside it, clockwise from the Panhandle.
 var texasOutline = []Point{
 	{36.55, -103.10}, {36.55, -99.95}, {34.65, -99.95}, {34.50, -99.20}, {34.25, -98.10}, {34.02, -97.50},

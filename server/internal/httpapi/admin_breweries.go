@@ -14,7 +14,7 @@ import (
 )
 
 func (s *server) ListAdminBreweries(ctx context.Context, _ api.ListAdminBreweriesRequestObject) (api.ListAdminBreweriesResponseObject, error) {
-	rows, err := s.DB.ListAdminBreweries(ctx)
+	rows, err := s.DB.ListAllBreweries(ctx)
 	if err != nil {
 		return nil, err
 	}

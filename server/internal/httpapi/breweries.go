@@ -18,7 +18,7 @@ func (s *server) ListBreweries(ctx context.Context, _ api.ListBreweriesRequestOb
 	}
 	return directoryResponse{
 		directory:    directory,
-		isUnmodified: strings.Contains(getRequestHeader(ctx, "If-None-Match"), directory.version.String()),
+		isUnmodified: strings.Contains(getRequestHeader(ctx, "If-None-Match"), strings.TrimPrefix(directory.etag, "W/")),
 		acceptsGzip:  strings.Contains(getRequestHeader(ctx, "Accept-Encoding"), "gzip"),
 	}, nil
 }

@@ -15,6 +15,8 @@ import (
 	"brewerycheck.org/server/internal/spreadsheet"
 )
 
+const recentVisitDayCount = 30
+
 func (s *server) ExportReport(ctx context.Context, request api.ExportReportRequestObject) (api.ExportReportResponseObject, error) {
 	buildRows := map[api.ReportName]func(context.Context) ([][]string, error){
 		api.ReportNameBreweries: s.buildBreweryExportRows,
@@ -29,7 +31,7 @@ func (s *server) ExportReport(ctx context.Context, request api.ExportReportReque
 }
 
 func (s *server) buildBreweryExportRows(ctx context.Context) ([][]string, error) {
-	breweries, err := s.DB.ListMemberListBreweries(ctx)
+	breweries, err := s.DB.ListAllBreweries(ctx)
 	return memberlist.FormatRows(breweries), err
 }
 
@@ -54,11 +56,12 @@ func (s *server) buildOrderExportRows(ctx context.Context) ([][]string, error) {
 }
 
 func (s *server) buildVisitExportRows(ctx context.Context) ([][]string, error) {
-	counts, err := s.DB.ListVisitCountsForExport(ctx, s.Clock.Now().AddDate(0, 0, -30))
+	counts, err := s.DB.ListVisitCountsForExport(ctx, s.Clock.Now().AddDate(0, 0, -recentVisitDayCount))
 	if err != nil {
 		return nil, err
 	}
-	rows := [][]string{{"Brewery", "City", "Region", "Membership", "Check-ins", "Check-ins in the last 30 days", "Visitors"}}
+	recentColumnTitle := fmt.Sprintf("Check-ins in the last %d days", recentVisitDayCount)
+	rows := [][]string{{"Brewery", "City", "Region", "Membership", "Check-ins", recentColumnTitle, "Visitors"}}
 	for _, count := range counts {
 		membership := "Current"
 		if !count.IsActive {

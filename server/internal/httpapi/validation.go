@@ -134,10 +134,10 @@ func describeSchemaError(schemaError *openapi3.SchemaError, fallbackMessage stri
 	schema := schemaError.Schema
 	switch schemaError.SchemaField {
 	case "required":
-		return "This field is required"
+		return apperror.RequiredFieldMessage
 	case "minLength":
 		if schema.MinLength == 1 {
-			return "This field is required"
+			return apperror.RequiredFieldMessage
 		}
 		return fmt.Sprintf("Use at least %d characters", schema.MinLength)
 	case "maxLength":

@@ -12,6 +12,8 @@ import (
 
 	"brewerycheck.org/server/api"
 	"brewerycheck.org/server/dev/apptest"
+	"brewerycheck.org/server/internal/database"
+	"brewerycheck.org/server/internal/media"
 )
 
 // sweepAfter dates the stored renditions on the test's clock, advances it by age and sweeps.
@@ -58,6 +60,20 @@ func TestSweep_KeepsAnAttachedPhoto(t *testing.T) {
 	visitor.Patch("/checkins/"+checkIn.ID.String(), api.CheckInPhoto{PhotoURL: visitor.UploadPhoto()}).RequireSuccess()
 
 	sweepAfter(env, 48*time.Hour)
+
+	assert.Len(t, env.ListMediaFiles(), 2)
+}
+
+func TestSweep_KeepsAnUploadThatIsBeingAttached(t *testing.T) {
+	env := apptest.Start(t)
+	visitor := env.CreateVisitor()
+	change := media.Change{CallerID: visitor.User.ID, URL: new(visitor.UploadPhoto())}
+
+	require.NoError(t, env.App.DB.RunInTransaction(t.Context(), func(tx *database.Tx) error {
+		_, err := env.App.Media.ResolveChange(t.Context(), tx, change)
+		sweepAfter(env, 48*time.Hour)
+		return err
+	}))
 
 	assert.Len(t, env.ListMediaFiles(), 2)
 }

@@ -10,6 +10,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"brewerycheck.org/server/internal/database/sqlcgen"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 // The limits of the breweries table, in code points.
@@ -94,7 +95,7 @@ func applyCell[Value any](r *rowReader, column, problem string, target *Value, p
 
 func parseLine(maxLength int) func(string) (string, bool) {
 	return func(text string) (string, bool) {
-		line := collapseSpaces(text)
+		line := whitespace.Collapse(text)
 		return line, utf8.RuneCountInString(line) <= maxLength
 	}
 }

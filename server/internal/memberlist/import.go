@@ -69,10 +69,10 @@ func ImportFile(ctx context.Context, db *database.DB, file io.Reader, isDryRun b
 	}
 	return database.QueryInTransaction(ctx, db, func(tx *database.Tx) (Report, error) {
 		// No other writer changes a brewery between the plan and the write.
-		if err := tx.LockDirectoryForImport(ctx); err != nil {
+		if err := tx.LockDirectory(ctx); err != nil {
 			return Report{}, fmt.Errorf("lock directory: %w", err)
 		}
-		breweries, err := tx.ListMemberListBreweries(ctx)
+		breweries, err := tx.ListAllBreweries(ctx)
 		if err != nil {
 			return Report{}, fmt.Errorf("list breweries: %w", err)
 		}

@@ -3,13 +3,13 @@ package memberlist
 
 import (
 	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"brewerycheck.org/server/internal/database/sqlcgen"
 	"brewerycheck.org/server/internal/optional"
 	"brewerycheck.org/server/internal/spreadsheet"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 // Member is the part of a brewery that a member list holds. UpsertBreweries reads its JSON.
@@ -94,13 +94,9 @@ func listChanges(existing, updated Member) []Change {
 	var changes []Change
 	oldCells, newCells := existing.formatCells(), updated.formatCells()
 	for index, column := range exportHeader {
-		if oldCells[index] != newCells[index] && collapseSpaces(spreadsheet.CleanCell(oldCells[index])) != collapseSpaces(newCells[index]) {
+		if oldCells[index] != newCells[index] && whitespace.Collapse(spreadsheet.CleanCell(oldCells[index])) != whitespace.Collapse(newCells[index]) {
 			changes = append(changes, Change{Column: column, OldValue: oldCells[index], NewValue: newCells[index]})
 		}
 	}
 	return changes
-}
-
-func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

@@ -10,6 +10,7 @@ import (
 
 	"brewerycheck.org/server/internal/geo"
 	"brewerycheck.org/server/internal/spreadsheet"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 // minPinMoveMeters ignores the digits that a spreadsheet program rounds away.
@@ -27,13 +28,13 @@ type planner struct {
 
 func (p *planner) planRow(row spreadsheet.Row) RowResult {
 	values := p.columns.getValues(row.Cells)
-	if address := collapseSpaces(values["address"] + " " + values["address2"] + " " + values["address3"]); address != "" {
+	if address := whitespace.Collapse(values["address"] + " " + values["address2"] + " " + values["address3"]); address != "" {
 		values["address"] = address
 	}
 	existing, isExisting := p.directory.findMember(values)
 	p.mentionedIDs[existing.ID] = true
 
-	result := RowResult{RowNumber: row.Number, Name: fmt.Sprintf("%.*s", maxNameLength, collapseSpaces(values["name"])), Outcome: OutcomeSkipped}
+	result := RowResult{RowNumber: row.Number, Name: fmt.Sprintf("%.*s", maxNameLength, whitespace.Collapse(values["name"])), Outcome: OutcomeSkipped}
 	if result.SkipReason = p.findSkipReason(row, values, existing); result.SkipReason != "" {
 		return result
 	}
@@ -112,8 +113,7 @@ func planUpdate(result *RowResult, values map[string]string, existing Member) {
 	}
 }
 
-// updatePin returns a warning when it does not use the row's coordinates. A region or time zone
-// that had its default value follows the pin.
+// updatePin returns a warning when it does not use the row's coordinates.
 func updatePin(member *Member, values map[string]string) (warning string) {
 	oldPosition := geo.Point{Lat: member.Lat, Lng: member.Lng}
 	position, problem := parsePosition(values)
@@ -126,11 +126,7 @@ func updatePin(member *Member, values map[string]string) (warning string) {
 		return "An admin corrected this pin, so it stays where it is"
 	}
 	member.Lat, member.Lng = position.Lat, position.Lng
-	if member.Region == geo.GetDefaultRegion(oldPosition) {
-		member.Region = geo.GetDefaultRegion(position)
-	}
-	if member.TimeZone == geo.GetDefaultTimeZone(oldPosition) {
-		member.TimeZone = geo.GetDefaultTimeZone(position)
-	}
+	member.Region = geo.ResolveRegion(member.Region, oldPosition, position)
+	member.TimeZone = geo.ResolveTimeZone(member.TimeZone, oldPosition, position)
 	return ""
 }

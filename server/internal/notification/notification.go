@@ -11,12 +11,14 @@ import (
 	"brewerycheck.org/server/internal/database"
 	"brewerycheck.org/server/internal/database/sqlcgen"
 	"brewerycheck.org/server/internal/push"
+	"brewerycheck.org/server/internal/realtime"
 )
 
 // Service creates notifications inside its callers' transactions.
 type Service struct {
-	Clock clock.Clock
-	Push  push.Service
+	Clock    clock.Clock
+	Push     push.Service
+	Realtime *realtime.Hub
 }
 
 // Content must not name another user, whose account deletion would not remove it.
@@ -39,6 +41,7 @@ func (s *Service) NotifyUsers(ctx context.Context, tx *database.Tx, content Cont
 	tx.AfterCommit(func() {
 		for _, row := range rows {
 			if row.IsMuted {
+				s.Realtime.InvalidateForUser(row.UserID, "notifications")
 				continue
 			}
 			s.Push.SendMessage(row.UserID, push.Message{

@@ -9,6 +9,9 @@ import (
 
 	"brewerycheck.org/server/api"
 	"brewerycheck.org/server/dev/apptest"
+	"brewerycheck.org/server/internal/database"
+	"brewerycheck.org/server/internal/database/sqlcgen"
+	"brewerycheck.org/server/internal/notification"
 )
 
 func setReferralPush(visitor *apptest.Client, isEnabled bool) {
@@ -24,6 +27,20 @@ func TestNotifyUsers_ListsAMutedKindWithoutPushingIt(t *testing.T) {
 
 	assert.Empty(t, env.Push.ListMessages(referrer.User.ID))
 	assert.Len(t, apptest.DecodeItems[api.Notification](referrer.Get("/notifications")), 1)
+}
+
+func TestNotifyUsers_InvalidatesTheListForAMutedKind(t *testing.T) {
+	env := apptest.Start(t)
+	visitor := env.CreateVisitor()
+	setReferralPush(visitor, false)
+	socket := visitor.OpenReadySocket()
+
+	require.NoError(t, env.App.DB.RunInTransaction(t.Context(), func(tx *database.Tx) error {
+		content := notification.Content{Kind: sqlcgen.NotificationKindReferral}
+		return env.App.CheckIns.Notifications.NotifyUsers(t.Context(), tx, content, visitor.User.ID)
+	}))
+
+	assert.Equal(t, []string{"notifications"}, socket.ReadInvalidatedTags())
 }
 
 func TestUpdatePushSetting_ChangesOnlyItsKind(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"brewerycheck.org/server/internal/apperror"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 const zipLength = 5
@@ -26,9 +27,9 @@ type Address struct {
 // normalizeAddress expects a Zip that matches the API's pattern.
 func normalizeAddress(typed Address) (Address, error) {
 	address := Address{
-		Line1: collapseWhitespace(typed.Line1),
-		Line2: collapseWhitespace(typed.Line2),
-		City:  collapseWhitespace(typed.City),
+		Line1: whitespace.Collapse(typed.Line1),
+		Line2: whitespace.Collapse(typed.Line2),
+		City:  whitespace.Collapse(typed.City),
 		State: findStateCode(typed.State),
 		Zip:   formatZip(typed.Zip),
 	}

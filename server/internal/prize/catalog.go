@@ -13,6 +13,7 @@ import (
 	"brewerycheck.org/server/internal/database/sqlcgen"
 	"brewerycheck.org/server/internal/media"
 	"brewerycheck.org/server/internal/optional"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 var errStockChanged = apperror.New(apperror.KindConflict, "stock_changed", "The stock changed while you were editing")
@@ -72,7 +73,7 @@ func (s *Service) UpdatePrize(ctx context.Context, adminID, prizeID uuid.UUID, c
 
 // applyChanges returns prize with every change but the stock, validated.
 func (s *Service) applyChanges(ctx context.Context, tx *database.Tx, adminID uuid.UUID, prize sqlcgen.Prize, changes Changes) (sqlcgen.Prize, error) {
-	prize.Title = collapseWhitespace(optional.GetOr(changes.Title, prize.Title))
+	prize.Title = whitespace.Collapse(optional.GetOr(changes.Title, prize.Title))
 	if prize.Title == "" {
 		return prize, apperror.NewFieldError("title", "Enter a title")
 	}
@@ -97,7 +98,7 @@ func resolveStock(currentStock int, changes Changes) (int, error) {
 	case changes.Stock == nil:
 		return currentStock, nil
 	case changes.ExpectedStock == nil:
-		return 0, apperror.NewFieldError("expectedStock", "This field is required")
+		return 0, apperror.NewFieldError("expectedStock", apperror.RequiredFieldMessage)
 	case *changes.Stock == *changes.ExpectedStock, *changes.Stock == currentStock:
 		return currentStock, nil
 	case *changes.ExpectedStock != currentStock:
@@ -130,7 +131,7 @@ func resolvePickupBrewery(ctx context.Context, tx *database.Tx, prize sqlcgen.Pr
 func normalizeVariants(typedVariants []string) []string {
 	variants := []string{}
 	for _, typedVariant := range typedVariants {
-		if variant := collapseWhitespace(typedVariant); variant != "" && findVariantIndex(variants, variant) < 0 {
+		if variant := whitespace.Collapse(typedVariant); variant != "" && findVariantIndex(variants, variant) < 0 {
 			variants = append(variants, variant)
 		}
 	}
@@ -139,8 +140,4 @@ func normalizeVariants(typedVariants []string) []string {
 
 func findVariantIndex(variants []string, name string) int {
 	return slices.IndexFunc(variants, func(variant string) bool { return strings.EqualFold(variant, name) })
-}
-
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

@@ -13,6 +13,7 @@ import (
 	"brewerycheck.org/server/internal/database/sqlcgen"
 	"brewerycheck.org/server/internal/optional"
 	"brewerycheck.org/server/internal/points"
+	"brewerycheck.org/server/internal/whitespace"
 )
 
 var (
@@ -138,7 +139,7 @@ func resolveVariant(prize sqlcgen.Prize, requestedVariant string) (*string, erro
 	if len(prize.Variants) == 0 {
 		return nil, nil
 	}
-	index := findVariantIndex(prize.Variants, collapseWhitespace(requestedVariant))
+	index := findVariantIndex(prize.Variants, whitespace.Collapse(requestedVariant))
 	if index < 0 {
 		return nil, apperror.NewFieldError("prizeVariant", "Choose one of the options")
 	}
@@ -153,7 +154,7 @@ func addPickupCode(ctx context.Context, tx *database.Tx, params *sqlcgen.CreateO
 }
 
 func addRecipient(redemption Redemption, params *sqlcgen.CreateOrderParams) error {
-	name := collapseWhitespace(redemption.ShippingName)
+	name := whitespace.Collapse(redemption.ShippingName)
 	if name == "" {
 		return apperror.NewFieldError("shippingName", "Enter the name to ship to")
 	}

@@ -63,6 +63,13 @@ func (h *Hub) InvalidateForUser(userID uuid.UUID, tags ...string) {
 	h.Publish(userID, Message{Type: "invalidate", Tags: tags})
 }
 
+// InvalidateForUsers is InvalidateForUser for each of userIDs.
+func (h *Hub) InvalidateForUsers(userIDs []uuid.UUID, tags ...string) {
+	for _, userID := range userIDs {
+		h.InvalidateForUser(userID, tags...)
+	}
+}
+
 // InvalidateForAll makes every connected app refetch the data with the given OpenAPI tags.
 func (h *Hub) InvalidateForAll(tags ...string) {
 	h.InvalidateForUser(uuid.Nil, tags...)

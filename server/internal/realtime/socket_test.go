@@ -13,14 +13,6 @@ import (
 	"brewerycheck.org/server/internal/app"
 )
 
-func openReadySocket(t *testing.T, client *apptest.Client) apptest.Socket {
-	socket := client.OpenSocket()
-	message, err := socket.ReadMessage()
-	require.NoError(t, err)
-	require.Equal(t, api.LiveMessageTypeReady, message.Type)
-	return socket
-}
-
 func TestSocket_ClosesWith4401WithoutAValidToken(t *testing.T) {
 	env := apptest.Start(t)
 
@@ -32,7 +24,7 @@ func TestSocket_ClosesWith4401WithoutAValidToken(t *testing.T) {
 func TestSocket_ClosesAtTheNextPingAfterSignOut(t *testing.T) {
 	env := apptest.Start(t, func(options *app.Options) { options.SocketPingInterval = 10 * time.Millisecond })
 	visitor := env.CreateVisitor()
-	socket := openReadySocket(t, visitor)
+	socket := visitor.OpenReadySocket()
 
 	visitor.Post("/auth/logout", api.SessionReference{RefreshToken: visitor.RefreshToken}).RequireSuccess()
 
@@ -43,13 +35,12 @@ func TestSocket_ClosesAtTheNextPingAfterSignOut(t *testing.T) {
 func TestSocket_ReceivesANotificationRaisedOnAnotherInstance(t *testing.T) {
 	env := apptest.Start(t)
 	referrer := env.CreateVisitor()
-	socket := openReadySocket(t, referrer)
+	socket := referrer.OpenReadySocket()
 
 	env.StartInstance().CreateInvitedVisitor(referrer).EarnStamps(1)
 
-	invalidation, err := socket.ReadMessage()
-	require.NoError(t, err)
-	assert.Contains(t, *invalidation.Tags, "passport")
+	assert.Contains(t, socket.ReadInvalidatedTags(), "referrals")
+	assert.Contains(t, socket.ReadInvalidatedTags(), "passport")
 	message, err := socket.ReadMessage()
 	require.NoError(t, err)
 	assert.Equal(t, "You earned 20 points", message.Notification.Title)
@@ -57,23 +48,21 @@ func TestSocket_ReceivesANotificationRaisedOnAnotherInstance(t *testing.T) {
 
 func TestSocket_ReceivesOnlyItsOwnUsersMessages(t *testing.T) {
 	env := apptest.Start(t)
-	socket := openReadySocket(t, env.CreateVisitor())
+	socket := env.CreateVisitor().OpenReadySocket()
 
 	env.App.Realtime.InvalidateForUser(env.CreateVisitor().User.ID, "orders")
 	env.App.Realtime.InvalidateForAll("events")
 
-	message, err := socket.ReadMessage()
-	require.NoError(t, err)
-	assert.Equal(t, []string{"events"}, *message.Tags)
+	assert.Equal(t, []string{"events"}, socket.ReadInvalidatedTags())
 }
 
 func TestSocket_ClosesTheOldestWhenAUserOpensASixth(t *testing.T) {
 	env := apptest.Start(t)
 	visitor := env.CreateVisitor()
-	oldestSocket := openReadySocket(t, visitor)
+	oldestSocket := visitor.OpenReadySocket()
 
 	for range 5 {
-		openReadySocket(t, visitor)
+		visitor.OpenReadySocket()
 	}
 
 	_, err := oldestSocket.ReadMessage()

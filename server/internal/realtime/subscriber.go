@@ -7,8 +7,8 @@ import (
 )
 
 const (
-	// MaxSubscribersPerUser applies per instance. One more subscriber closes the user's oldest.
-	MaxSubscribersPerUser = 5
+	// maxSubscribersPerUser applies per instance. One more subscriber closes the user's oldest.
+	maxSubscribersPerUser = 5
 	subscriberCapacity    = 32
 )
 
@@ -23,7 +23,7 @@ type Subscriber struct {
 func (h *Hub) Subscribe(userID uuid.UUID) *Subscriber {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	if existing := h.subscribers[userID]; len(existing) >= MaxSubscribersPerUser {
+	if existing := h.subscribers[userID]; len(existing) >= maxSubscribersPerUser {
 		h.removeSubscriber(existing[0])
 	}
 	subscriber := &Subscriber{userID: userID, Messages: make(chan Message, subscriberCapacity)}

@@ -13,7 +13,7 @@ import (
 	"brewerycheck.org/server/internal/mail"
 )
 
-var errBlankMessage = apperror.NewFieldError("message", "This field is required")
+var errBlankMessage = apperror.NewFieldError("message", apperror.RequiredFieldMessage)
 
 // NewRequest is the support form. UserID is nil when signed out, and only then is Email used.
 type NewRequest struct {
@@ -75,14 +75,10 @@ func resolveReplyAddress(ctx context.Context, tx *database.Tx, form NewRequest) 
 
 // publishChange refreshes the sender's and the admins' apps after tx commits.
 func (s *Service) publishChange(ctx context.Context, tx *database.Tx, request sqlcgen.SupportRequest) error {
-	viewerIDs, err := tx.ListSupportViewerIDs(ctx, request.UserID)
+	viewerIDs, err := tx.ListAdminAndOwnerIDs(ctx, request.UserID)
 	if err != nil {
 		return fmt.Errorf("list viewers of support request_id=%s: %w", request.ID, err)
 	}
-	tx.AfterCommit(func() {
-		for _, viewerID := range viewerIDs {
-			s.Realtime.InvalidateForUser(viewerID, "support", "adminSummary")
-		}
-	})
+	tx.AfterCommit(func() { s.Realtime.InvalidateForUsers(viewerIDs, "support", "adminSummary") })
 	return nil
 }

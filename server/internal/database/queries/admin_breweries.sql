@@ -1,7 +1,7 @@
--- name: ListAdminBreweries :many
+-- name: ListAllBreweries :many
 SELECT * FROM breweries ORDER BY name, id;
 
--- name: LockDirectoryForEdit :exec
+-- name: LockDirectory :exec
 -- Every write to breweries locks this row first, through the breweries_changed trigger.
 SELECT version FROM directory_version FOR UPDATE;
 

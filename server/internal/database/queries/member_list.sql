@@ -1,9 +1,3 @@
--- name: LockDirectoryForImport :exec
-SELECT 1 FROM directory_version FOR UPDATE;
-
--- name: ListMemberListBreweries :many
-SELECT * FROM breweries ORDER BY name, id;
-
 -- name: UpsertBreweries :exec
 -- members is an array of memberlist.Member.
 INSERT INTO breweries (

@@ -1,8 +1,10 @@
 -- name: CreateNotifications :many
+-- The lock waits for an account deletion in progress, and then sees its deleted_at.
 WITH created AS (
     INSERT INTO notifications (user_id, kind, title, body, subject_id, created_at)
     SELECT users.id, @kind, @title, @body, @subject_id, @created_at
     FROM users WHERE users.id = ANY (@user_ids::uuid[]) AND users.deleted_at IS NULL
+    FOR KEY SHARE
     RETURNING id, user_id, kind
 )
 SELECT created.id, created.user_id, (created.kind::text = ANY (users.muted_notification_kinds))::boolean AS is_muted

@@ -39,9 +39,6 @@ SELECT support_requests.id AS request_id, users.display_name
 FROM support_requests JOIN users ON users.id = support_requests.user_id
 WHERE support_requests.id = ANY (@request_ids::uuid[]);
 
--- name: ListSupportViewerIDs :many
-SELECT id FROM users WHERE role = 'admin' OR id = sqlc.narg(sender_id)::uuid;
-
 -- name: CreateSupportReply :exec
 INSERT INTO support_replies (id, request_id, message, created_at) VALUES (@id, @request_id, @message, @created_at);
 

@@ -22,3 +22,7 @@ SELECT id FROM users WHERE referral_code = @referral_code AND deleted_at IS NULL
 UPDATE users SET role = 'admin', staff_brewery_id = NULL, password_hash = @password_hash
 WHERE email = @email AND deleted_at IS NULL
 RETURNING *;
+
+-- name: ListAdminAndOwnerIDs :many
+-- The users who can see a support request or a stamp review.
+SELECT id FROM users WHERE role = 'admin' OR id = sqlc.narg(owner_id)::uuid;
