@@ -16,12 +16,17 @@ import (
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := newRootCommand().ExecuteContext(ctx)
+	exitStatus := executeCommand(ctx, newRootCommand())
 	stop()
-	if err != nil {
-		fmt.Fprintln(os.Stderr, "brewerycheck:", err)
-		os.Exit(1)
+	os.Exit(exitStatus)
+}
+
+func executeCommand(ctx context.Context, command *cobra.Command) (exitStatus int) {
+	if err := command.ExecuteContext(ctx); err != nil {
+		fmt.Fprintln(command.ErrOrStderr(), "brewerycheck:", err)
+		return 1
 	}
+	return 0
 }
 
 func newRootCommand() *cobra.Command {
