@@ -42,6 +42,7 @@ func runServe(command *cobra.Command, _ []string) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
+	app.SetRedisLogger(logger)
 	application, err := app.Start(command.Context(), app.Options{Settings: settings, Logger: logger, Clock: clock.System{}, Mail: mailSender})
 	if err != nil {
 		return err

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"bytes"
 	"context"
+	"crypto/sha256"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -62,9 +63,11 @@ func (s *server) encodeDirectory(ctx context.Context, version uuid.UUID) (*encod
 	if err != nil {
 		return nil, fmt.Errorf("list active breweries: %w", err)
 	}
-	// Weak, because the plain and the gzip body share it.
-	etag := fmt.Sprintf(`W/"%s"`, version)
-	plainBody, err := json.Marshal(api.BreweryDirectory{Items: mapItems(rows, s.toBrewery), CheckInRules: checkInRules, Etag: etag})
+	directory := api.BreweryDirectory{Items: mapItems(rows, s.toBrewery), CheckInRules: checkInRules}
+	if directory.Etag, err = computeETag(directory); err != nil {
+		return nil, fmt.Errorf("hash directory: %w", err)
+	}
+	plainBody, err := json.Marshal(directory)
 	if err != nil {
 		return nil, fmt.Errorf("encode directory: %w", err)
 	}
@@ -74,5 +77,12 @@ func (s *server) encodeDirectory(ctx context.Context, version uuid.UUID) (*encod
 	if err := errors.Join(writeError, gzipWriter.Close()); err != nil {
 		return nil, fmt.Errorf("compress directory: %w", err)
 	}
-	return &encodedDirectory{version: version, etag: etag, plainBody: plainBody, gzipBody: gzipBody.Bytes()}, nil
+	return &encodedDirectory{version: version, etag: directory.Etag, plainBody: plainBody, gzipBody: gzipBody.Bytes()}, nil
+}
+
+// computeETag hashes the content, which also depends on PUBLIC_URL and checkInRules. The ETag is weak,
+// because the plain and the gzip body share it.
+func computeETag(directory api.BreweryDirectory) (string, error) {
+	content, err := json.Marshal(directory)
+	return fmt.Sprintf(`W/"%x"`, sha256.Sum256(content)), err
 }
