@@ -1,49 +1,29 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SearchOrigin } from '../../hooks/useSearchOrigin';
-import { useAppNavigation } from '../../navigation/appNavigation';
 import { spacing } from '../../styles/metrics';
 import { defineStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { Chip, ChipRow } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { Column, layoutStyles, Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 import { useFieldStyles } from '../form/FieldFrame';
 import { SearchField } from '../form/SearchField';
+import { FilterChips } from './FilterChips';
 import { LocalityPickerSheet } from './LocalityPickerSheet';
-import type { FilterName, SearchCriteria } from './useBrewerySearch';
+import type { SearchCriteria } from './useBrewerySearch';
 import { useNearMeAction } from './useNearMeAction';
 
 interface SearchControlsProps {
   criteria: SearchCriteria;
   origin: SearchOrigin;
-  onChange(criteria: SearchCriteria): void;
+  onChange: Dispatch<SetStateAction<SearchCriteria>>;
 }
 
 /** The search box, city or ZIP field and filters that List and Map share. */
 export function SearchControls({ criteria, origin, onChange }: SearchControlsProps) {
   const { t } = useTranslation('discover');
-  const navigation = useAppNavigation();
-
-  function toggleFilter(name: FilterName) {
-    const filters = criteria.filters.includes(name)
-      ? criteria.filters.filter(filter => filter !== name)
-      : [...criteria.filters, name];
-    onChange({ ...criteria, filters });
-  }
-
-  function renderFilterChip(name: FilterName) {
-    return (
-      <Chip
-        label={t(`filters.${name}`)}
-        isSelected={criteria.filters.includes(name)}
-        onPress={() => toggleFilter(name)}
-      />
-    );
-  }
-
   return (
     <Column gap="sm">
       <Row align="stretch">
@@ -55,13 +35,7 @@ export function SearchControls({ criteria, origin, onChange }: SearchControlsPro
         />
         <OriginField origin={origin} />
       </Row>
-      <ChipRow>
-        {renderFilterChip('openNow')}
-        {renderFilterChip('notStamped')}
-        {renderFilterChip('hasDeal')}
-        <Chip kind="action" label={t('trip.title')} onPress={() => navigation.navigate('Trip')} />
-        {renderFilterChip('saved')}
-      </ChipRow>
+      <FilterChips filters={criteria.filters} onChange={onChange} />
     </Column>
   );
 }

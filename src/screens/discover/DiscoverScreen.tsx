@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/common/Layout';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
@@ -24,16 +24,12 @@ export function DiscoverScreen() {
     origin,
     onClearCriteria: () => setCriteria(emptyCriteria),
   };
+  const actions = useMemo(() => <DiscoverActions view={view} onViewChange={setView} />, [view]);
   // The list also shows the loading, error and empty states of the map.
   const showsMap = view === 'map' && Boolean(query.data?.items.length);
 
   return (
-    <ScreenFrame
-      title={t('tabs.Discover')}
-      leading="none"
-      layout="fixed"
-      actions={<DiscoverActions view={view} onViewChange={setView} />}
-    >
+    <ScreenFrame title={t('tabs.Discover')} leading="none" layout="fixed" actions={actions}>
       <Column fill gap="sm">
         <SearchControls criteria={criteria} origin={origin} onChange={setCriteria} />
         {showsMap ? <BreweryMap {...results} /> : <BreweryList query={query} {...results} />}
