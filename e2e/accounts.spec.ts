@@ -1,26 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { apiUrl } from './support/environment';
 import type { PreviewApp } from './support/PreviewApp';
-import { launchAtSignIn, listNotificationTitles, waitForMail } from './support/accounts';
+import { createCredentials, launchAtSignIn, listNotificationTitles, submitRegistration, submitSignIn, waitForMail } from './support/accounts';
 import { callApi, earnStamps, registerVisitor } from './support/server';
 import { expect, test } from './support/test';
-
-function createCredentials() {
-  return { email: `${randomUUID()}@example.com`, password: randomUUID() };
-}
-
-async function submitRegistration(app: PreviewApp, { email, password } = createCredentials()) {
-  await app.getField('Display name').fill('Jordan');
-  await app.getField('Email').fill(email);
-  await app.getField('Password').fill(password);
-  await app.getButton('Create account').click();
-}
-
-async function submitSignIn(app: PreviewApp, email: string, password: string) {
-  await app.getField('Email').fill(email);
-  await app.getField('Password').fill(password);
-  await app.getButton('Sign in').click();
-}
 
 async function expectEmptyPassport(app: PreviewApp) {
   await app.openTab('Passport');
