@@ -57,7 +57,7 @@ test('an empty production database reaches a confirmed prize pickup through the 
     await app.getButton(/^Pickup brewery:/).click();
     await app.getField('Search breweries').fill(brewery.name);
     await app.page.getByRole('button', { name: brewery.name }).click();
-    await app.getButton('Create prize').click();
+    await app.getButton('Save prize').click();
     await expect(app.getText('Prize saved')).toBeVisible();
   });
 

@@ -58,7 +58,7 @@ test('a visitor sees the prize that an admin creates', async ({ app, secondApp }
   await app.getField('Title').fill('Canvas tote');
   await app.getField('Cost in points').fill('15');
   await app.getField('Stock').fill('12');
-  await app.getButton('Create prize').click();
+  await app.getButton('Save prize').click();
   await expect(app.getText('Prize saved')).toBeVisible();
 
   await secondApp.launch({ session: await registerVisitor() });

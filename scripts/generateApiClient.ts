@@ -31,6 +31,7 @@ const constraintKeywords = [
   'maxItems',
   'enum',
   'x-error-message',
+  'x-mountain-time-longitude',
 ];
 
 const apiDocument: ApiDocument = parse(readFileSync('server/api/openapi.yaml', 'utf8'));

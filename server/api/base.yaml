@@ -87,7 +87,9 @@ components:
       enum: [North Texas, Central Texas, Hill Country, Gulf Coast, East Texas, South Texas, West Texas, Panhandle]
     TimeZone:
       type: string
+      description: The default is America/Denver west of `x-mountain-time-longitude`.
       enum: [America/Chicago, America/Denver]
+      x-mountain-time-longitude: -104.92
     WebUrl:
       type: string
       description: An http or https URL. An empty string means none.

@@ -3,6 +3,8 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { toApiError, type ApiError } from '../lib/api/apiError';
 import { useAsyncAction } from './useAsyncAction';
 
+export type FieldsByErrorCode<Values extends FieldValues> = Partial<Record<ApiError['code'], FieldPath<Values>>>;
+
 /**
  * Validates and saves a form. A server error goes beside the field that it names, or the field that
  * `fieldsByErrorCode` gives for its code. Any other becomes `submitError`, for `FormFooter`.
@@ -10,7 +12,7 @@ import { useAsyncAction } from './useAsyncAction';
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   saveValues: (values: Values) => Promise<unknown>,
-  fieldsByErrorCode: Partial<Record<ApiError['code'], FieldPath<Values>>> = {},
+  fieldsByErrorCode: FieldsByErrorCode<Values> = {},
 ) {
   const [submitError, setSubmitError] = useState<ApiError>();
 

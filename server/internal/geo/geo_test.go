@@ -3,8 +3,11 @@ package geo_test
 import (
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"brewerycheck.org/server/api"
 	"brewerycheck.org/server/internal/geo"
 )
 
@@ -30,6 +33,16 @@ func TestGetDefaultRegion_UsesTheNearestReferenceCity(t *testing.T) {
 func TestGetDefaultTimeZone_IsMountainOnlyWestOfTheBoundary(t *testing.T) {
 	assert.Equal(t, "America/Denver", geo.GetDefaultTimeZone(geo.Point{Lat: 31, Lng: -104.93}))
 	assert.Equal(t, "America/Chicago", geo.GetDefaultTimeZone(geo.Point{Lat: 31, Lng: -104.92}))
+}
+
+func TestGetDefaultTimeZone_MatchesTheBoundaryThatTheAppReadsFromTheContract(t *testing.T) {
+	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	require.NoError(t, err)
+	longitude, isNumber := document.Components.Schemas["TimeZone"].Value.Extensions["x-mountain-time-longitude"].(float64)
+	require.True(t, isNumber)
+
+	assert.Equal(t, "America/Denver", geo.GetDefaultTimeZone(geo.Point{Lat: 31, Lng: longitude - 0.001}))
+	assert.Equal(t, "America/Chicago", geo.GetDefaultTimeZone(geo.Point{Lat: 31, Lng: longitude}))
 }
 
 func TestIsInTexas_AcceptsBorderTowns(t *testing.T) {

@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { useConfirm } from '../common/ConfirmProvider';
 import { useToast } from '../common/ToastProvider';
 
-interface ArchiveToggleButtonProps {
+export interface ArchiveToggleButtonProps {
   entityName: string;
   isArchived: boolean;
   /** Says what archiving changes for visitors. */

@@ -1,4 +1,4 @@
-import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { constraints } from '../../lib/api/generated/constraints';
 import { BadgeArtwork } from '../artwork/BadgeArtwork';
@@ -64,19 +64,7 @@ export function BadgeFields({ form, onUploadingChange }: BadgeFieldsProps) {
         isOptional
         multiline
       />
-      <Controller
-        control={form.control}
-        name="iconUrl"
-        render={({ field, fieldState }) => (
-          <PhotoUploadField
-            label={t('badgeForm.icon')}
-            value={field.value}
-            onChange={field.onChange}
-            onUploadingChange={onUploadingChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <PhotoUploadField form={form} name="iconUrl" label={t('badgeForm.icon')} onUploadingChange={onUploadingChange} />
     </>
   );
 }

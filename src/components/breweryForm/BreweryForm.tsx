@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,10 @@ import {
   type Brewery,
 } from '../../lib/api/generated/endpoints';
 import { useServices } from '../../services/ServicesContext';
-import { ArchiveToggleButton } from '../admin/ArchiveToggleButton';
-import { Banner } from '../common/Banner';
+import { CatalogFormFrame } from '../admin/CatalogFormFrame';
 import { ListGroup } from '../common/ListGroup';
-import { ScreenFrame } from '../common/ScreenFrame';
 import { SectionHeading } from '../common/SectionHeading';
 import { SwitchRow } from '../common/SwitchRow';
-import { FormFooter } from '../form/FormFooter';
 import { FormTextField } from '../form/FormTextField';
 import { inputPresets } from '../form/inputPresets';
 import { toNewBrewery } from './breweryFormValues';
@@ -41,25 +37,11 @@ export function BreweryForm({ brewery, draft = {} }: BreweryFormProps) {
       ? updateBrewery({ id: brewery.id, body: changes }).unwrap()
       : createBrewery({ body: toNewBrewery(newBreweryId, values) }).unwrap(),
   );
-  // The pin takes no focus, so its own error can be scrolled out of view.
-  const pinError = form.formState.errors.pin?.message;
 
   return (
-    <ScreenFrame
-      title={t(brewery ? 'breweryForm.editTitle' : 'breweries.create')}
-      leading="close"
-      footer={
-        <>
-          {pinError ? <Banner tone="danger" message={pinError} /> : null}
-          <FormFooter
-            submission={submission}
-            label={t('breweryForm.save')}
-            isDisabled={isUploading}
-          />
-        </>
-      }
-    >
-      {brewery?.archived && <Banner icon={Archive} message={t('breweryForm.archivedNotice')} />}
+    <CatalogFormFrame title={t(brewery ? 'breweryForm.editTitle' : 'breweries.create')} saveLabel={t('breweryForm.save')} submission={submission} isUploading={isUploading} fieldError={form.formState.errors.pin?.message}
+archiving={brewery && {
+entityName: brewery.name, isArchived: brewery.archived, archiveMessage: t('breweryForm.archiveMessage'), onChange: archived => updateBrewery({ id: brewery.id, body: { archived } }).unwrap() }}>
       {brewery?.isMember && !brewery.archived && <StaffCodeRow brewery={brewery} />}
       <FormTextField
         form={form}
@@ -103,14 +85,6 @@ export function BreweryForm({ brewery, draft = {} }: BreweryFormProps) {
           )}
         />
       </ListGroup>
-      {brewery && (
-        <ArchiveToggleButton
-          entityName={brewery.name}
-          isArchived={brewery.archived}
-          archiveMessage={t('breweryForm.archiveMessage')}
-          onChange={archived => updateBrewery({ id: brewery.id, body: { archived } }).unwrap()}
-        />
-      )}
-    </ScreenFrame>
+</CatalogFormFrame>
   );
 }

@@ -1,11 +1,11 @@
-import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
+import { Controller, FormProvider, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCheckInRules } from '../../hooks/useCheckInRules';
 import { constraints } from '../../lib/api/generated/constraints';
 import { findZip } from '../../utils/localities';
+import { RegionFields } from '../admin/RegionFields';
 import { FormTextField } from '../form/FormTextField';
 import { inputPresets, zipMask } from '../form/inputPresets';
-import { SelectField } from '../form/SelectField';
 import { PinField } from '../map/PinField';
 import type { BreweryFormValues } from './breweryFormValues';
 
@@ -14,17 +14,7 @@ export function LocationFields({ form }: { form: UseFormReturn<BreweryFormValues
   const radiusMeters = useCheckInRules()?.maxDistanceM;
   const zip = useWatch({ control: form.control, name: 'zip' });
   // A saved brewery already has a region and a time zone.
-  const defaultOptions =
-    form.formState.defaultValues?.region === 'default'
-      ? [{ value: 'default', label: t('breweryForm.fromPin') }]
-      : [];
-  const optionsByField = {
-    region: constraints.Region.enum.map(value => ({ value, label: value })),
-    timeZone: constraints.TimeZone.enum.map(value => ({
-      value,
-      label: t(`breweryForm.timeZones.${value}`),
-    })),
-  };
+  const isNewBrewery = form.formState.defaultValues?.region === '';
 
   return (
     <>
@@ -70,22 +60,7 @@ export function LocationFields({ form }: { form: UseFormReturn<BreweryFormValues
           />
         )}
       />
-      {(['region', 'timeZone'] as const).map(name => (
-        <Controller
-          key={name}
-          control={form.control}
-          name={name}
-          render={({ field }) => (
-            <SelectField<string>
-              label={t(`breweryForm.${name}`)}
-              placeholder={t('breweryForm.fromPin')}
-              options={[...defaultOptions, ...optionsByField[name]]}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      ))}
+      <FormProvider {...form}><RegionFields derivableFields={isNewBrewery ? ['region', 'timeZone'] : []} /></FormProvider>
     </>
   );
 }

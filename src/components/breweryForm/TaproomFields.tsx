@@ -29,19 +29,7 @@ export function TaproomFields({ form, onUploadingChange }: TaproomFieldsProps) {
         isOptional
         multiline
       />
-      <Controller
-        control={form.control}
-        name="photoUrl"
-        render={({ field, fieldState }) => (
-          <PhotoUploadField
-            label={t('common:photo.label')}
-            value={field.value}
-            onChange={field.onChange}
-            onUploadingChange={onUploadingChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <PhotoUploadField form={form} name="photoUrl" label={t('common:photo.label')} onUploadingChange={onUploadingChange} />
     </>
   );
 }

@@ -1,22 +1,13 @@
-import type {
-  Brewery,
-  BreweryChanges,
-  NewBrewery,
-  Region,
-  TimeZone,
-  WeeklyHours,
-} from '../../lib/api/generated/endpoints';
+import type { Brewery, BreweryChanges, NewBrewery, WeeklyHours } from '../../lib/api/generated/endpoints';
 import type { Position } from '../../utils/distance';
+import type { RegionValues } from '../admin/RegionFields';
 
-export interface BreweryFormValues {
+export interface BreweryFormValues extends RegionValues {
   name: string;
   address: string;
   city: string;
   zip: string;
   pin: Position | null;
-  /** The server derives a `default` region or time zone from the pin. */
-  region: Region | 'default';
-  timeZone: TimeZone | 'default';
   /** An object without days means that the hours are not listed. */
   hours: WeeklyHours;
   description: string;
@@ -34,8 +25,8 @@ export function buildBreweryFormValues(brewery: Partial<Brewery>): BreweryFormVa
     city: brewery.city ?? '',
     zip: brewery.zip ?? '',
     pin: lat === undefined || lng === undefined ? null : { lat, lng },
-    region: brewery.region ?? 'default',
-    timeZone: brewery.timeZone ?? 'default',
+    region: brewery.region ?? '',
+    timeZone: brewery.timeZone ?? '',
     hours: brewery.hours ?? {},
     description: brewery.description ?? '',
     phone: brewery.phone ?? '',
@@ -54,8 +45,8 @@ function toRequestFields({
   return {
     ...fields,
     ...pin,
-    region: region === 'default' ? undefined : region,
-    timeZone: timeZone === 'default' ? undefined : timeZone,
+    region: region || undefined,
+    timeZone: timeZone || undefined,
   };
 }
 

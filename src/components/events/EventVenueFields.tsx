@@ -1,41 +1,40 @@
-import { Controller, useController, type UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useBreweriesById } from '../../hooks/useBreweriesById';
 import { constraints } from '../../lib/api/generated/constraints';
-import type { Brewery } from '../../lib/api/generated/endpoints';
-import type { Position } from '../../utils/distance';
+import type { Brewery, TimeZone } from '../../lib/api/generated/endpoints';
+import { measureMeters, type Position } from '../../utils/distance';
 import { BreweryField } from '../form/BreweryField';
 import { FormTextField } from '../form/FormTextField';
-import { SelectField } from '../form/SelectField';
 import { PinField } from '../map/PinField';
 import type { EventFormValues } from './eventFormValues';
 
-/** The server's default, repeated here because the time pickers need the zone before saving. */
-const mountainTimeLongitude = -104.92;
+/** A shorter move of the pin keeps the region and time zone, which the admin may have chosen. */
+const maxPinCorrectionMeters = 5000;
+
+/** The time pickers need the zone before the event is saved, so the server cannot derive it. */
+function getDefaultTimeZone({ lng }: Position): TimeZone {
+  const isMountainTime = lng < constraints.TimeZone['x-mountain-time-longitude'];
+  return isMountainTime ? 'America/Denver' : 'America/Chicago';
+}
 
 function formatVenue(brewery: Brewery): string {
   return `${brewery.name}, ${brewery.city}`;
 }
 
-/** The host, venue, pin, region and time zone of the event form. */
+/** The host, venue and pin of the event form. */
 export function EventVenueFields({ form }: { form: UseFormReturn<EventFormValues> }) {
   const { t } = useTranslation('events');
-  const breweriesById = useBreweriesById();
-  const { control } = form;
-  const host = useController({ control, name: 'breweryId' });
   const pin = useController({
-    control,
+    control: form.control,
     name: 'position',
     rules: { required: t('admin.pinRequired') },
   });
 
   /** The host's taproom becomes the venue, unless the admin has entered another one. */
-  function changeHost(breweryId: string, brewery?: Brewery) {
-    const previousHost = breweriesById.get(host.field.value);
+  function applyHost(brewery: Brewery, previousHost: Brewery | undefined) {
     const venue = form.getValues('venue');
     const isDefaultVenue = venue === '' || (previousHost && venue === formatVenue(previousHost));
-    host.field.onChange(breweryId);
-    if (brewery && isDefaultVenue) {
+    if (isDefaultVenue) {
       form.setValue('venue', formatVenue(brewery), { shouldValidate: true });
       form.setValue('region', brewery.region);
       form.setValue('timeZone', brewery.timeZone);
@@ -44,24 +43,17 @@ export function EventVenueFields({ form }: { form: UseFormReturn<EventFormValues
   }
 
   function changePosition(position: Position) {
+    const previousPosition = pin.field.value;
     pin.field.onChange(position);
-    form.setValue('region', '');
-    form.setValue(
-      'timeZone',
-      position.lng < mountainTimeLongitude ? 'America/Denver' : 'America/Chicago',
-    );
+    if (!previousPosition || measureMeters(previousPosition, position) > maxPinCorrectionMeters) {
+      form.setValue('region', '');
+      form.setValue('timeZone', getDefaultTimeZone(position));
+    }
   }
 
   return (
     <>
-      <BreweryField
-        label={t('admin.host')}
-        hint={t('admin.hostHint')}
-        isOptional
-        error={host.fieldState.error?.message}
-        value={host.field.value}
-        onChange={changeHost}
-      />
+      <BreweryField form={form} name="breweryId" label={t('admin.host')} hint={t('admin.hostHint')} isOptional onSelect={applyHost} />
       <FormTextField
         form={form}
         name="venue"
@@ -76,36 +68,8 @@ export function EventVenueFields({ form }: { form: UseFormReturn<EventFormValues
         value={pin.field.value ?? undefined}
         onChange={changePosition}
       />
-      <Controller
-        control={control}
-        name="region"
-        render={({ field }) => (
-          <SelectField
-            label={t('filters.region')}
-            options={[
-              { value: '', label: t('admin.automaticRegion') },
-              ...constraints.Region.enum.map(region => ({ value: region, label: region })),
-            ]}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="timeZone"
-        render={({ field }) => (
-          <SelectField
-            label={t('admin.timeZone')}
-            options={constraints.TimeZone.enum.map(timeZone => ({
-              value: timeZone,
-              label: t(`admin.timeZones.${timeZone}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      
+      
     </>
   );
 }

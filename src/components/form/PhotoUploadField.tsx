@@ -1,6 +1,7 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { useController, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -14,13 +15,14 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { RemoteImage } from '../common/RemoteImage';
 import { Skeleton } from '../common/Skeleton';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 
-interface PhotoUploadFieldProps extends FieldProps {
-  /** A media URL, or an empty string for none. */
-  value: string;
-  onChange(url: string): void;
+interface PhotoUploadFieldProps<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** Its value is a media URL, or an empty string for none. */
+  name: FieldPath<Values>;
+  label: string;
   /** Lets the form disable saving while the photo uploads. */
   onUploadingChange(isUploading: boolean): void;
 }
@@ -28,16 +30,11 @@ interface PhotoUploadFieldProps extends FieldProps {
 const previewHeight = 160;
 
 /** Uploads a photo as soon as it is chosen. */
-export function PhotoUploadField({
-  value,
-  onChange,
-  onUploadingChange,
-  error,
-  ...fieldProps
-}: PhotoUploadFieldProps) {
+export function PhotoUploadField<Values extends FieldValues>({ form, name, label, onUploadingChange }: PhotoUploadFieldProps<Values>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { files } = useServices();
+  const { field, fieldState } = useController({ control: form.control, name });
   const [uploadMedia] = useUploadMediaMutation();
   const [uploadError, setUploadError] = useState<string>();
 
@@ -49,7 +46,7 @@ export function PhotoUploadField({
         const { url } = await uploadMedia({
           body: { file: await files.toFormDataPart(photo) },
         }).unwrap();
-        onChange(url);
+        field.onChange(url);
       } finally {
         onUploadingChange(false);
       }
@@ -58,13 +55,13 @@ export function PhotoUploadField({
   );
 
   return (
-    <FieldFrame {...fieldProps} isOptional error={uploadError ?? error}>
+    <FieldFrame label={label} isOptional error={uploadError ?? fieldState.error?.message}>
       {isUploading && <Skeleton rowCount={0} heroHeight={previewHeight} />}
-      {!isUploading && value === '' && <PhotoSourceButtons onPhoto={uploadPhoto} />}
-      {!isUploading && value !== '' && (
+      {!isUploading && field.value === '' && <PhotoSourceButtons onPhoto={uploadPhoto} />}
+      {!isUploading && field.value !== '' && (
         <View>
           <RemoteImage
-            url={value}
+            url={field.value}
             size="full"
             style={styles.preview}
             fallback={<Icon icon={ImageIcon} size={32} color="primary" />}
@@ -73,7 +70,7 @@ export function PhotoUploadField({
             icon={Trash}
             label={t('photo.remove')}
             color="danger"
-            onPress={() => onChange('')}
+            onPress={() => field.onChange('')}
             style={styles.removeButton}
           />
         </View>

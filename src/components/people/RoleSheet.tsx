@@ -1,4 +1,4 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -13,7 +13,7 @@ import { BreweryField } from '../form/BreweryField';
 import { FormFooter } from '../form/FormFooter';
 
 export function RoleSheet({ user, onClose }: { user: User; onClose(): void }) {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const showToast = useToast();
   const isOwnAccount = useCurrentUser().id === user.id;
@@ -50,19 +50,7 @@ export function RoleSheet({ user, onClose }: { user: User; onClose(): void }) {
         {t(`roleHints.${role}`)}
       </AppText>
       {role === 'staff' && (
-        <Controller
-          control={form.control}
-          name="staffBreweryId"
-          rules={{ required: t('common:validation.required') }}
-          render={({ field, fieldState }) => (
-            <BreweryField
-              label={t('person.brewery')}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <BreweryField form={form} name="staffBreweryId" label={t('person.brewery')} />
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { Controller, useController, type UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { constraints } from '../../lib/api/generated/constraints';
 import { findFieldError } from '../../utils/formRules';
@@ -25,7 +25,6 @@ function findVariantError(text: string) {
 export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
   const { t } = useTranslation(['rewards', 'common']);
   const fulfilment = useController({ control: form.control, name: 'fulfilment' }).field;
-  const photo = useController({ control: form.control, name: 'photoUrl' });
   return (
     <>
       <FormTextField
@@ -67,19 +66,7 @@ export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
         />
       </FieldFrame>
       {fulfilment.value === 'pickup' && (
-        <Controller
-          control={form.control}
-          name="pickupBreweryId"
-          rules={{ required: t('common:validation.required') }}
-          render={({ field, fieldState }) => (
-            <BreweryField
-              label={t('prizeForm.brewery')}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={breweryId => field.onChange(breweryId)}
-            />
-          )}
-        />
+        <BreweryField form={form} name="pickupBreweryId" label={t('prizeForm.brewery')} />
       )}
       <FormTextField
         form={form}
@@ -99,13 +86,7 @@ export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
         multiline
         constraints={constraints.PrizeDescription}
       />
-      <PhotoUploadField
-        label={t('common:photo.label')}
-        value={photo.field.value}
-        error={photo.fieldState.error?.message}
-        onChange={photo.field.onChange}
-        onUploadingChange={onUploadingChange}
-      />
+      <PhotoUploadField form={form} name="photoUrl" label={t('common:photo.label')} onUploadingChange={onUploadingChange} />
     </>
   );
 }

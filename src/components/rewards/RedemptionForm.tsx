@@ -6,11 +6,9 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRequireConnection } from '../../hooks/useRequireConnection';
 import { useListOrdersQuery, type Prize, type Redemption } from '../../lib/api/generated/endpoints';
 import { Banner } from '../common/Banner';
-import { Chip } from '../common/Chip';
-import { Row } from '../common/Layout';
 import { ScreenFrame } from '../common/ScreenFrame';
-import { FieldFrame } from '../form/FieldFrame';
 import { FormFooter } from '../form/FormFooter';
+import { RadioChipsField } from '../form/RadioChipsField';
 import { PickupLocation } from './PickupLocation';
 import { PrizeOverview } from './PrizeOverview';
 import { findDisabledReason } from './prizeText';
@@ -45,10 +43,7 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
 
   const submission = useFormSubmit(form, submitRedemption);
   const disabledReason = findDisabledReason(prize, pointsBalance);
-  // These two errors can be outside the viewport, so the footer repeats them.
   const { errors } = form.formState;
-  const footerMessage =
-    disabledReason ?? errors.prizeVariant?.message ?? errors.shippingAddress?.state?.message;
 
   return (
     <ScreenFrame
@@ -56,10 +51,11 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
       leading="close"
       footer={
         <>
-          {footerMessage !== undefined && <Banner message={footerMessage} />}
+          {disabledReason !== undefined && <Banner message={disabledReason} />}
           <FormFooter
             submission={submission}
             label={t('redeem.submit', { count: prize.costPoints })}
+            fieldError={errors.prizeVariant?.message ?? errors.shippingAddress?.state?.message}
             isDisabled={disabledReason !== undefined}
           />
         </>
@@ -72,19 +68,7 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
           name="prizeVariant"
           rules={{ required: t('redeem.variantRequired') }}
           render={({ field, fieldState }) => (
-            <FieldFrame label={t('redeem.variant')} error={fieldState.error?.message}>
-              <Row role="radiogroup" aria-label={t('redeem.variant')} wrap>
-                {prize.variants.map(variant => (
-                  <Chip
-                    key={variant}
-                    kind="radio"
-                    label={variant}
-                    isSelected={variant === field.value}
-                    onPress={() => field.onChange(variant)}
-                  />
-                ))}
-              </Row>
-            </FieldFrame>
+            <RadioChipsField label={t('redeem.variant')} error={fieldState.error?.message} options={prize.variants.map(value => ({ value, label: value }))} value={field.value} onChange={field.onChange} />
           )}
         />
       )}

@@ -19,7 +19,7 @@ import { FormFooter } from '../form/FormFooter';
 import { FormIntro } from '../form/FormIntro';
 import { FormTextField } from '../form/FormTextField';
 import { inputPresets } from '../form/inputPresets';
-import { TopicField } from './TopicField';
+import { RadioChipsField } from '../form/RadioChipsField';
 
 interface SupportFormProps {
   /** Signed out, the user can edit it. */
@@ -66,7 +66,7 @@ export function SupportForm({ email, isSignedIn, onSent, children }: SupportForm
         title={t('form.heading')}
         message={isSignedIn ? t('form.signedInMessage', { email }) : t('form.signedOutMessage')}
       />
-      <TopicField value={topicField.value} onChange={topicField.onChange} />
+      <RadioChipsField label={t('form.topic')} options={constraints.SupportTopic.enum.map(value => ({ value, label: t(`topics.${value}`) }))} value={topicField.value} onChange={topicField.onChange} />
       {!isSignedIn && (
         <FormTextField
           form={form}

@@ -1,26 +1,20 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ArchiveToggleButton } from '../../components/admin/ArchiveToggleButton';
 import { BadgeFields, type BadgeFormValues } from '../../components/admin/BadgeFields';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { useToast } from '../../components/common/ToastProvider';
-import { FormFooter } from '../../components/form/FormFooter';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { CatalogFormFrame } from '../../components/admin/CatalogFormFrame';
+import { useSaveAndClose } from '../../hooks/useSaveAndClose';
 import {
   useCreateBadgeMutation,
   useListAdminBadgesQuery,
   useUpdateBadgeMutation,
 } from '../../lib/api/generated/endpoints';
-import { useAppNavigation, type RouteProps } from '../../navigation/appNavigation';
+import { type RouteProps } from '../../navigation/appNavigation';
 import { useServices } from '../../services/ServicesContext';
 
 /** Opens only from the badge list, which has loaded the badge. */
 export function AdminBadgeFormScreen({ route }: RouteProps<'AdminBadgeForm'>) {
   const { t } = useTranslation('admin');
-  const navigation = useAppNavigation();
-  const showToast = useToast();
   const badge = useListAdminBadgesQuery().data?.items.find(
     ({ id }) => id === route.params?.badgeId,
   );
@@ -36,37 +30,17 @@ export function AdminBadgeFormScreen({ route }: RouteProps<'AdminBadgeForm'>) {
       iconUrl: badge?.iconUrl ?? '',
     },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const submission = useFormSubmit(form, async values => {
+  const submission = useSaveAndClose(form, t('badgeForm.saved'), values => {
     const body = { ...values, threshold: Number(values.threshold) };
-    if (badge) {
-      await updateBadge({ id: badge.id, body }).unwrap();
-    } else {
-      await createBadge({ body: { ...body, id: newBadgeId } }).unwrap();
-    }
-    showToast({ message: t('badgeForm.saved') });
-    allowLeaving();
-    navigation.goBack();
+    return badge ? updateBadge({ id: badge.id, body }).unwrap() : createBadge({ body: { ...body, id: newBadgeId } }).unwrap();
   });
 
   return (
-    <ScreenFrame
-      title={t(badge ? 'badgeForm.editTitle' : 'badges.create')}
-      leading="close"
-      footer={
-        <FormFooter submission={submission} label={t('badgeForm.save')} isDisabled={isUploading} />
-      }
-    >
+    <CatalogFormFrame title={t(badge ? 'badgeForm.editTitle' : 'badges.create')} saveLabel={t('badgeForm.save')} submission={submission} isUploading={isUploading}
+archiving={badge && {
+entityName: badge.name, isArchived: badge.archived, archiveMessage: t('badgeForm.archiveMessage'), onChange: archived => updateBadge({ id: badge.id, body: { archived } }).unwrap() }}>
       <BadgeFields form={form} onUploadingChange={setIsUploading} />
-      {badge && (
-        <ArchiveToggleButton
-          entityName={badge.name}
-          isArchived={badge.archived}
-          archiveMessage={t('badgeForm.archiveMessage')}
-          onChange={archived => updateBadge({ id: badge.id, body: { archived } }).unwrap()}
-        />
-      )}
-    </ScreenFrame>
+</CatalogFormFrame>
   );
 }

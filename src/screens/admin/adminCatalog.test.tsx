@@ -120,7 +120,7 @@ describe('brewery form', () => {
     await pressButton('Archive');
     await pressButton('Yes, archive');
 
-    expect(await screen.findByText(/^This brewery is archived/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This is archived/)).toBeOnTheScreen();
   });
 
   it('replaces the staff code after a confirmation', async () => {

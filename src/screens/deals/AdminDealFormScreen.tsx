@@ -1,109 +1,41 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ArchiveToggleButton } from '../../components/admin/ArchiveToggleButton';
+import { CatalogFormFrame } from '../../components/admin/CatalogFormFrame';
 import { Banner } from '../../components/common/Banner';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { useToast } from '../../components/common/ToastProvider';
+import { buildDealFormValues, toDealInput } from '../../components/deals/dealFormValues';
 import { BreweryField } from '../../components/form/BreweryField';
-import { FormFooter } from '../../components/form/FormFooter';
 import { FormTextField } from '../../components/form/FormTextField';
 import { inputPresets } from '../../components/form/inputPresets';
-import {
-  getTimeAfterDays,
-  PeriodFields,
-  toPeriod,
-  toPeriodValues,
-  type PeriodValues,
-} from '../../components/form/PeriodFields';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { PeriodFields } from '../../components/form/PeriodFields';
+import { useSaveAndClose } from '../../hooks/useSaveAndClose';
 import { constraints } from '../../lib/api/generated/constraints';
-import {
-  useCreateDealMutation,
-  useSetDealArchivedMutation,
-  useUpdateDealMutation,
-  type Deal,
-} from '../../lib/api/generated/endpoints';
-import { useAppNavigation, type RouteProps } from '../../navigation/appNavigation';
+import { useCreateDealMutation, useSetDealArchivedMutation, useUpdateDealMutation } from '../../lib/api/generated/endpoints';
+import { type RouteProps } from '../../navigation/appNavigation';
 import { useServices } from '../../services/ServicesContext';
 
-type DealFormValues = PeriodValues &
-  Record<'breweryId' | 'title' | 'terms' | 'perUserLimit', string>;
-
-const defaultDurationDays = 30;
-
-function toFormValues(deal: Deal | undefined): DealFormValues {
-  const period: PeriodValues = deal
-    ? toPeriodValues(deal, deal.timeZone)
-    : {
-        startsAt: getTimeAfterDays(0, 0),
-        endsAt: getTimeAfterDays(defaultDurationDays, 23, 59),
-        timeZone: 'America/Chicago',
-      };
-  const { breweryId = '', title = '', terms = '', perUserLimit = 1 } = deal ?? {};
-  return { breweryId, title, terms, perUserLimit: String(perUserLimit), ...period };
-}
-
 export function AdminDealFormScreen({ route }: RouteProps<'AdminDealForm'>) {
-  const { t } = useTranslation(['deals', 'common']);
-  const navigation = useAppNavigation();
-  const showToast = useToast();
+  const { t } = useTranslation('deals');
   const [deal, setDeal] = useState(route.params?.deal);
   const [newDealId] = useState(useServices().createUuid);
   const [createDeal] = useCreateDealMutation();
   const [updateDeal] = useUpdateDealMutation();
   const [setDealArchived] = useSetDealArchivedMutation();
-  const form = useForm({ defaultValues: toFormValues(deal) });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const form = useForm({ defaultValues: buildDealFormValues(deal) });
+  const { errors } = form.formState;
 
-  const submission = useFormSubmit(
-    form,
-    async ({ breweryId, title, terms, perUserLimit, ...period }) => {
-      const body = {
-        breweryId,
-        title,
-        terms,
-        perUserLimit: Number(perUserLimit),
-        ...toPeriod(period),
-      };
-      const request = deal
-        ? updateDeal({ id: deal.id, body })
-        : createDeal({ body: { ...body, id: newDealId } });
-      await request.unwrap();
-      showToast({ message: t('admin.saved') });
-      allowLeaving();
-      navigation.goBack();
-    },
-  );
+  const submission = useSaveAndClose(form, t('admin.saved'), values => {
+    const body = toDealInput(values);
+    return deal ? updateDeal({ id: deal.id, body }).unwrap() : createDeal({ body: { ...body, id: newDealId } }).unwrap();
+  });
 
   return (
-    <ScreenFrame
-      title={t(deal ? 'admin.edit' : 'admin.create')}
-      leading="close"
-      footer={<FormFooter submission={submission} label={t('admin.save')} />}
-    >
+    <CatalogFormFrame title={t(deal ? 'admin.edit' : 'admin.create')} saveLabel={t('admin.save')} submission={submission} fieldError={errors.breweryId?.message ?? errors.endsAt?.message}
+archiving={deal && {
+entityName: deal.title, isArchived: deal.archived, archiveMessage: t('admin.archiveMessage'), onChange: archived => setDealArchived({ id: deal.id, body: { archived } }).unwrap().then(setDeal) }}>
       <Banner icon={Scale} message={t('admin.alcoholRule')} />
-      <Controller
-        control={form.control}
-        name="breweryId"
-        rules={{ required: t('common:validation.required') }}
-        render={({ field, fieldState }) => (
-          <BreweryField
-            label={t('admin.brewery')}
-            hint={t('admin.breweryHint')}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChange={(breweryId, brewery) => {
-              field.onChange(breweryId);
-              if (brewery) {
-                form.setValue('timeZone', brewery.timeZone);
-              }
-            }}
-          />
-        )}
-      />
+      <BreweryField form={form} name="breweryId" label={t('admin.brewery')} hint={t('admin.breweryHint')} onSelect={brewery => form.setValue('timeZone', brewery.timeZone)} />
       <FormTextField
         form={form}
         name="title"
@@ -130,16 +62,6 @@ export function AdminDealFormScreen({ route }: RouteProps<'AdminDealForm'>) {
         constraints={constraints.DealInput.perUserLimit}
         {...inputPresets.integer}
       />
-      {deal && (
-        <ArchiveToggleButton
-          entityName={deal.title}
-          isArchived={deal.archived}
-          archiveMessage={t('admin.archiveMessage')}
-          onChange={archived =>
-            setDealArchived({ id: deal.id, body: { archived } }).unwrap().then(setDeal)
-          }
-        />
-      )}
-    </ScreenFrame>
+</CatalogFormFrame>
   );
 }

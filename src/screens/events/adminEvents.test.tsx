@@ -17,6 +17,12 @@ async function chooseHoustonHost() {
   await pressButton(/Bayou Lantern/);
 }
 
+async function movePin(coordinates: string) {
+  await pressButton(/^Map pin: /);
+  await fillField('Coordinates', coordinates);
+  await pressButton('Use this pin');
+}
+
 it('takes the venue, pin and region from the host', async () => {
   const app = await openEventForm('New event');
   await fillField('Title', 'Crawfish boil');
@@ -42,6 +48,27 @@ it('keeps an entered venue when the host changes', async () => {
     breweryId: 'bayou-lantern',
     venue: 'Zilker Park',
   });
+});
+
+it('keeps the chosen region when the pin moves a short distance', async () => {
+  const app = await openEventForm('New event');
+  await fillField('Title', 'Crawfish boil');
+  await chooseHoustonHost();
+  await pressButton(/^Region: /);
+  await pressButton('East Texas', 'radio');
+
+  await movePin('29.759, -95.346');
+  await pressButton('Save event');
+
+  expect(app.api.event.events[0]).toMatchObject({ lat: 29.759, region: 'East Texas' });
+});
+
+it('switches to Mountain Time when the pin moves to El Paso', async () => {
+  await openEventForm(/Barrel release night/);
+
+  await movePin('31.7619, -106.485');
+
+  expect(screen.getByRole('button', { name: 'Time zone: Mountain Time' })).toBeOnTheScreen();
 });
 
 it('requires a pin', async () => {

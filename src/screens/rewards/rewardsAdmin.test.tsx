@@ -36,7 +36,7 @@ describe('the prize form', () => {
     await fillNewPrize();
     await fillField('Options', 'S, M,L, ');
 
-    await pressButton('Create prize');
+    await pressButton('Save prize');
 
     expect(screen.getByText('Trail T-shirt')).toBeOnTheScreen();
     expect(app.api.prize.prizes[1]).toMatchObject({
@@ -51,7 +51,7 @@ describe('the prize form', () => {
     await fillNewPrize();
     await pressButton('Pick up at brewery', 'tab');
 
-    await pressButton('Create prize');
+    await pressButton('Save prize');
 
     expect(screen.getByText('This field is required')).toBeOnTheScreen();
     expect(app.api.listRequests('createPrize')).toEqual([]);
@@ -65,8 +65,8 @@ describe('the prize form', () => {
       currentStock: 7,
     });
 
-    await pressButton('Save changes');
-    await pressButton('Save changes');
+    await pressButton('Save prize');
+    await pressButton('Save prize');
 
     expect(screen.getByText('The stock changed to 7')).toBeOnTheScreen();
     expect(app.api.listRequests('updatePrize')).toMatchObject([

@@ -57,7 +57,7 @@ function StaffBreweryForm({ brewery }: { brewery: Brewery }) {
         />
       }
     >
-      <OfflineBanner />
+      <OfflineBanner message={t('catalogForm.offline')} />
       <ListGroup>
         <ListRow
           leading={<IconTile id={brewery.id} photoUrl={brewery.photoUrl} size={48} />}
