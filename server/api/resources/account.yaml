@@ -3,7 +3,7 @@ paths:
     patch:
       operationId: updateMe
       summary: Changes only the fields that are present.
-      tags: [me, leaderboard]
+      tags: [me, leaderboard, adminUsers]
       requestBody:
         required: true
         content:

@@ -41,7 +41,7 @@ paths:
       operationId: updateUser
       summary: Applies to the next request of that user. The last admin cannot be demoted.
       x-roles: [admin]
-      tags: [adminUsers, me, leaderboard]
+      tags: [adminUsers, me, leaderboard, adminOrders, support, stampReviews]
       parameters:
         - $ref: '#/components/parameters/ResourceId'
       requestBody:

@@ -31,7 +31,7 @@ paths:
     post:
       operationId: joinStaff
       summary: Makes the caller staff of the code's brewery. An admin is refused, and wrong codes are rate limited.
-      tags: [me, staff]
+      tags: [me, confirmations]
       requestBody:
         required: true
         content:

@@ -64,7 +64,7 @@ paths:
       operationId: decideStampReview
       summary: Approval grants the stamp, its badges and the referral once. Repeating a decision changes nothing.
       x-roles: [admin]
-      tags: [stampReviews, adminSummary, adminUsers]
+      tags: [stampReviews, adminSummary, adminUsers, checkIns, leaderboard]
       parameters:
         - $ref: '#/components/parameters/ResourceId'
       requestBody:

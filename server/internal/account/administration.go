@@ -39,7 +39,7 @@ func (s *Service) ApplyAdminChanges(ctx context.Context, userID uuid.UUID, chang
 		if err := changeRole(ctx, tx, user, changes); err != nil {
 			return user, err
 		}
-		tx.AfterCommit(func() { s.Realtime.InvalidateForUser(userID, "me", "staff", "leaderboard") })
+		tx.AfterCommit(func() { s.Realtime.InvalidateForUser(userID, "me", "confirmations", "leaderboard") })
 		return s.moderateUser(ctx, tx, user, changes)
 	})
 }

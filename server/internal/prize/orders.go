@@ -145,6 +145,6 @@ func (s *Service) notifyOwner(ctx context.Context, tx *database.Tx, order sqlcge
 func (s *Service) publishOrderChange(tx *database.Tx, ownerID uuid.UUID) {
 	tx.AfterCommit(func() {
 		s.Realtime.InvalidateForUser(ownerID, "orders", "me", "passport", "ledger")
-		s.Realtime.InvalidateForAll("prizes", "adminOrders", "adminSummary", "staff")
+		s.Realtime.InvalidateForAll("prizes", "adminOrders", "adminSummary")
 	})
 }
