@@ -7,23 +7,21 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Skeleton } from '../../components/common/Skeleton';
 import { OrderReceipt } from '../../components/rewards/OrderReceipt';
 import { PickupOrderView } from '../../components/rewards/PickupOrderView';
-import { useListOrdersQuery } from '../../lib/api/generated/endpoints';
+import { usePollingInterval } from '../../hooks/usePollingInterval';
+import { api, useListOrdersQuery } from '../../lib/api/generated/endpoints';
 import { useAppNavigation, type RouteProps } from '../../navigation/appNavigation';
-import { selectIsSocketReady } from '../../store/connectivitySlice';
-import { useAppSelector } from '../../store/hooks';
-
-const pollingIntervalMs = 5000;
 
 export function OrderDetailScreen({ route }: RouteProps<'OrderDetail'>) {
   const { t } = useTranslation('rewards');
   const navigation = useAppNavigation();
-  const isSocketReady = useAppSelector(selectIsSocketReady);
-  const { data, error, isFetching, refetch } = useListOrdersQuery(undefined, {
+  const pollingIntervalMs = usePollingInterval();
+  const orders = api.endpoints.listOrders.useQueryState().data?.items;
+  const order = orders?.find(candidate => candidate.id === route.params.orderId);
+  const { error, isFetching, refetch } = useListOrdersQuery(undefined, {
     refetchOnMountOrArgChange: true,
-    pollingInterval: isSocketReady ? 0 : pollingIntervalMs,
+    pollingInterval: order?.status === 'pickupReady' ? pollingIntervalMs : 0,
     skipPollingIfUnfocused: true,
   });
-  const order = data?.items.find(candidate => candidate.id === route.params.orderId);
 
   if (order?.status === 'pickupReady' && order.code && order.pickupBrewery) {
     return <PickupOrderView order={order} code={order.code} brewery={order.pickupBrewery} />;

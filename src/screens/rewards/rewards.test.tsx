@@ -182,6 +182,16 @@ describe('an order', () => {
     expect(screen.getByRole('heading', { name: 'Picked up' })).toBeOnTheScreen();
   });
 
+  it('turns to picked up by polling when a ready socket delivers nothing', async () => {
+    const app = await openRewards(pickup);
+    await redeemPickupPrize();
+
+    app.api.prize.closeOrder(app.api.prize.orders[0].id, { status: 'collected' });
+    await advanceTime(16_000);
+
+    expect(screen.getByRole('heading', { name: 'Picked up' })).toBeOnTheScreen();
+  });
+
   it('is refunded after a confirmed cancellation', async () => {
     await openRewards(pickup);
     await redeemPickupPrize();
