@@ -55,7 +55,7 @@ export function CatalogFrame<Item extends { id: string }>(props: CatalogFramePro
       layout="fixed"
       footer={<Button label={props.createLabel} icon={Plus} onPress={props.onCreate} />}
     >
-      <OfflineBanner />
+      {props.query.data && <OfflineBanner />}
       <SearchField
         placeholder={props.searchPlaceholder}
         value={searchText}

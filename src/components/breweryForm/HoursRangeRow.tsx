@@ -20,7 +20,7 @@ interface HoursRangeRowProps {
 
 const boundaries = ['open', 'close'] as const;
 
-/** The picker needs a date. This one has no clock change. */
+/** The picker needs a date. This one has no daylight saving transition. */
 function toPickerTime(timeOfDay: string): WallClockTime {
   const [hour, minute] = timeOfDay.split(':').map(Number);
   return { year: 2000, month: 1, day: 1, hour, minute };

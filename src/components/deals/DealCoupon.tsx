@@ -20,12 +20,12 @@ export function DealCoupon({ deal }: { deal: BreweryDeal }) {
   const showCode = (dealUse: DealUse) => navigation.navigate('DealCode', { deal, dealUse });
   const [requestCode, isRequesting] = useCodeRequest(deal.id, showCode);
   const { title, liveUse } = deal;
-  const isUsedUp = deal.usesLeft === 0 && !liveUse;
+  const isLimitReached = deal.usesLeft === 0 && !liveUse;
   // A deal that ends at midnight is last valid on the day before.
   const lastDay = formatDate(Date.parse(deal.endsAt) - 1, 'monthDay', deal.brewery.timeZone);
 
   return (
-    <Row gap="md" wrap style={[styles.coupon, isUsedUp && styles.usedUp]}>
+    <Row gap="md" wrap style={[styles.coupon, isLimitReached && styles.limitReached]}>
       <Column gap="xxs" style={styles.summary}>
         <AppText variant="bodyStrong">{title}</AppText>
         {deal.terms !== '' && <AppText variant="caption">{deal.terms}</AppText>}
@@ -33,7 +33,7 @@ export function DealCoupon({ deal }: { deal: BreweryDeal }) {
           {joinDetails(t('ends', { date: lastDay }), t('usesLeft', { count: deal.usesLeft }))}
         </AppText>
       </Column>
-      {isUsedUp ? (
+      {isLimitReached ? (
         <Tag label={t('used')} tone="success" icon={Check} />
       ) : (
         <Button
@@ -58,6 +58,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: colors.highlight,
     backgroundColor: colors.pointsTint,
   },
-  usedUp: { borderColor: colors.inputBorder, backgroundColor: colors.surface },
+  limitReached: { borderColor: colors.inputBorder, backgroundColor: colors.surface },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 }));

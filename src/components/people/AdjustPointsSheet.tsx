@@ -18,7 +18,7 @@ const amountConstraints = { ...constraints.PointsAdjustment.delta, minimum: 1 };
 export function AdjustPointsSheet({ user, onClose }: { user: User; onClose(): void }) {
   const { t } = useTranslation('admin');
   const showToast = useToast();
-  // One ID a sheet, so that a retry after a lost response adjusts once.
+  // The ID is fixed while the sheet is open, so a retry after a lost response is idempotent.
   const [adjustmentId] = useState(useServices().createUuid);
   const [direction, setDirection] = useState<(typeof directions)[number]>('add');
   const [adjustPoints] = useAdjustPointsMutation();

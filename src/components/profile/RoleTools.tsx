@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/appNavigation';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 
-/** The way into staff's and admins' screens. It renders nothing for a visitor. */
+/** Buttons that open the staff or admin screens. It renders nothing for a visitor. */
 export function RoleTools({ user }: { user: User }) {
   const { t } = useTranslation('profile');
   const { navigate } = useAppNavigation();

@@ -1,11 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import type { Prize } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
-import { Surface } from '../common/Surface';
+import { CatalogRow, catalogThumbnailSize } from '../admin/CatalogRow';
 import { Tag } from '../common/Tag';
 import { PrizeTile } from './PrizeTile';
 
@@ -14,18 +10,7 @@ export function AdminPrizeRow({ prize }: { prize: Prize }) {
   const navigation = useAppNavigation();
   const { pickupBrewery } = prize;
   return (
-    <Surface
-      padding="md"
-      onPress={() => navigation.navigate('AdminPrizeForm', { prizeId: prize.id })}
-    >
-      <Row gap="md">
-        <PrizeTile prizeId={prize.id} title={prize.title} photoUrl={prize.photoUrl} />
-        <Column gap="xs" fill>
-          <AppText variant="bodyStrong">{prize.title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {pickupBrewery ? t('prize.pickupAt', { name: pickupBrewery.name }) : t('catalog.ships')}
-          </AppText>
-          <Row gap="xs" wrap>
+    <CatalogRow thumbnail={<PrizeTile prizeId={prize.id} title={prize.title} photoUrl={prize.photoUrl} size={catalogThumbnailSize} />} title={prize.title} description={pickupBrewery ? t('prize.pickupAt', { name: pickupBrewery.name }) : t('catalog.ships')} onPress={() => navigation.navigate('AdminPrizeForm', { prizeId: prize.id })}>
             <Tag label={t('common:points', { count: prize.costPoints })} />
             {prize.stock > 0 ? (
               <Tag tone="primary" label={t('prize.stock', { count: prize.stock })} />
@@ -33,12 +18,8 @@ export function AdminPrizeRow({ prize }: { prize: Prize }) {
               <Tag tone="danger" label={t('prize.outOfStock')} />
             )}
             {pickupBrewery?.isFormerMember && (
-              <Tag tone="danger" label={t('catalog.formerMember')} />
+              <Tag tone="neutral" label={t('catalog.formerMember')} />
             )}
-          </Row>
-        </Column>
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
-      </Row>
-    </Surface>
+          </CatalogRow>
   );
 }

@@ -10,6 +10,7 @@ import {
   type PrizeOrder,
 } from '../../lib/api/generated/endpoints';
 import { EmptyView } from '../common/EmptyView';
+import { OfflineBanner } from '../common/OfflineBanner';
 import type { QueryState } from '../common/QueryBoundary';
 import { QueryList } from '../common/QueryList';
 import { AdminOrderCard } from './AdminOrderCard';
@@ -32,6 +33,7 @@ function OrderQueue({ filter, query }: { filter: OrderFilter; query: QueryState<
   const [orderToShip, setOrderToShip] = useState<PrizeOrder>();
   return (
     <>
+      {query.data && <OfflineBanner />}
       <QueryList
         query={query}
         items={query.data?.items.map(item => ({ ...item, id: item.order.id }))}

@@ -21,7 +21,7 @@ export function PrizeCard({ prize, pointsBalance }: { prize: Prize; pointsBalanc
     <Surface padding="md" gap="sm" testID={`rewards-${prize.id}-card`}>
       <Row gap="md">
         <PrizeTile prizeId={prize.id} title={prize.title} photoUrl={prize.photoUrl} size={76} />
-        <Column gap="xxs" fill>
+        <Column gap="xs" fill>
           <Touchable onPress={openPrize} style={styles.summary}>
             <AppText variant="bodyStrong">{prize.title}</AppText>
             <AppText variant="caption" color="textMuted">

@@ -5,7 +5,7 @@ import { radii } from '../../styles/metrics';
 import { Cover } from '../artwork/Cover';
 import { AppText } from '../common/AppText';
 import { DetailRow } from '../common/DetailRow';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
 import { formatAvailability } from './prizeText';
 import { PrizeTile } from './PrizeTile';
@@ -19,16 +19,18 @@ export function PrizeOverview({ prize, pointsBalance }: { prize: Prize; pointsBa
     <>
       {prize.photoUrl ? (
         <Cover id={prize.id} photoUrl={prize.photoUrl} style={styles.photo} />
-      ) : null}
-      <Row gap="md">
-        {!prize.photoUrl && <PrizeTile prizeId={prize.id} title={prize.title} size={76} />}
-        <Column gap="xs" fill>
+      ) : (
+<Column align="center" justify="center" style={styles.illustration}>
+<Cover id={prize.id} style={StyleSheet.absoluteFill} />
+<Surface padding="xs"><PrizeTile prizeId={prize.id} title={prize.title} size={68} /></Surface>
+</Column>
+)}
+<Column gap="xs">
           <AppText variant="subheading">{prize.title}</AppText>
           <AppText variant="caption" color="textMuted">
             {formatAvailability(prize)}
           </AppText>
         </Column>
-      </Row>
       {prize.description ? <AppText variant="bodySmall">{prize.description}</AppText> : null}
       <ListGroup>
         <DetailRow label={t('redeem.cost')} value={formatPoints(prize.costPoints)} />
@@ -42,4 +44,6 @@ export function PrizeOverview({ prize, pointsBalance }: { prize: Prize; pointsBa
   );
 }
 
-const styles = StyleSheet.create({ photo: { height: 220, borderRadius: radii.hero } });
+const styles = StyleSheet.create({
+photo: { height: 220, borderRadius: radii.hero },
+illustration: { height: 120, borderRadius: radii.hero, overflow: 'hidden' } });

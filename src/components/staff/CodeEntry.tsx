@@ -5,7 +5,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Scan from 'lucide-react-native/icons/scan';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { enums } from 'superstruct';
 import { usePermission } from '../../hooks/usePermission';
 import { definePreference, usePreference } from '../../hooks/usePreference';
@@ -29,11 +29,15 @@ const entryModePreference = definePreference({
   defaultValue: 'type',
 });
 
+/** In a shorter window, the mode button would push a valid code's variant out of view. */
+const compactWindowHeight = 700;
+
 /** The code field or the scanner, and the button that switches between them. */
 export function CodeEntry({ check }: { check: CodeCheck }) {
   const { t } = useTranslation('staff');
   const [mode, setMode] = usePreference(entryModePreference);
   const isScanMode = mode === 'scan';
+  const isCompact = useWindowDimensions().height < compactWindowHeight;
 
   function switchMode() {
     setMode(isScanMode ? 'type' : 'scan');
@@ -47,12 +51,12 @@ export function CodeEntry({ check }: { check: CodeCheck }) {
       ) : (
         <CodeInput value={check.code} onChange={check.changeCode} />
       )}
-      <Button
+      {!(isCompact && check.details) && (<Button
         label={t(isScanMode ? 'typeInstead' : 'scanInstead')}
         icon={isScanMode ? Keyboard : ScanLine}
         variant="outline"
         onPress={switchMode}
-      />
+      />)}
     </Column>
   );
 }

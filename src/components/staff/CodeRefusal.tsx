@@ -25,7 +25,7 @@ const appearancesByCode = {
 
 type Refusal = ApiError & { code: keyof typeof appearancesByCode };
 
-/** A refusal is final for its code. Any other error is worth a retry. */
+/** A refusal is final for its code. Any other error is retryable. */
 export function isCodeRefusal(error: ApiError | undefined): error is Refusal {
   return error !== undefined && error.code in appearancesByCode;
 }

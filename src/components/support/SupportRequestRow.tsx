@@ -24,7 +24,7 @@ export function SupportRequestRow({ request, viewer }: SupportRequestRowProps) {
 
   return (
     <Surface padding="md" gap="sm" onPress={openRequest}>
-      <SupportRequestSummary request={request} showsSender={viewer === 'admin'} />
+      <SupportRequestSummary request={request} isSenderVisible={viewer === 'admin'} />
       <AppText variant="bodySmall" numberOfLines={2}>
         {request.message}
       </AppText>

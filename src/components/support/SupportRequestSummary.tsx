@@ -16,11 +16,11 @@ const tonesByStatus = { open: 'points', replied: 'success', closed: 'neutral' } 
 
 interface SupportRequestSummaryProps {
   request: SupportRequest;
-  showsSender?: boolean;
+  isSenderVisible?: boolean;
 }
 
 /** A request's topic, date and status. */
-export function SupportRequestSummary({ request, showsSender }: SupportRequestSummaryProps) {
+export function SupportRequestSummary({ request, isSenderVisible }: SupportRequestSummaryProps) {
   const { t } = useTranslation('support');
   const replyCount = request.replies.length;
   const status = request.status === 'open' && replyCount > 0 ? 'replied' : request.status;
@@ -29,9 +29,9 @@ export function SupportRequestSummary({ request, showsSender }: SupportRequestSu
       <IconTile id={request.topic} icon={iconsByTopic[request.topic]} size={44} />
       <Column gap="xxs" fill>
         <AppText variant="bodyStrong">{t(`topics.${request.topic}`)}</AppText>
-        <AppText variant="caption" color="textMuted">
+{isSenderVisible && <AppText variant="caption" numberOfLines={1}>{request.displayName ?? request.email}</AppText>}
+<AppText variant="caption" color="textMuted">
           {joinDetails(
-            showsSender && (request.displayName ?? request.email),
             formatDate(request.createdAt),
             replyCount > 0 && t('thread.replyCount', { count: replyCount }),
           )}

@@ -12,7 +12,7 @@ import {
 import { type RouteProps } from '../../navigation/appNavigation';
 import { useServices } from '../../services/ServicesContext';
 
-/** Opens only from the badge list, which has loaded the badge. */
+/** `badgeId` comes only from the badge list, so that badge is in the cache. */
 export function AdminBadgeFormScreen({ route }: RouteProps<'AdminBadgeForm'>) {
   const { t } = useTranslation('admin');
   const badge = useListAdminBadgesQuery().data?.items.find(

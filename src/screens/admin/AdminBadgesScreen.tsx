@@ -1,11 +1,9 @@
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CatalogFrame } from '../../components/admin/CatalogFrame';
+import { CatalogRow, catalogThumbnailSize } from '../../components/admin/CatalogRow';
 import { BadgeArtwork } from '../../components/artwork/BadgeArtwork';
 import { EmptyView } from '../../components/common/EmptyView';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { useListAdminBadgesQuery, type Badge } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
 
@@ -23,18 +21,7 @@ export function AdminBadgesScreen() {
       isArchived={badge => badge.archived}
       getSearchText={badge => badge.name}
       renderItem={badge => (
-        <ListGroup>
-          <ListRow
-            leading={
-              <View aria-hidden>
-                <BadgeArtwork badge={badge} size={52} />
-              </View>
-            }
-            title={badge.name}
-            description={t('badges.stamps', { count: badge.threshold })}
-            onPress={() => navigation.navigate('AdminBadgeForm', { badgeId: badge.id })}
-          />
-        </ListGroup>
+        <CatalogRow thumbnail={<BadgeArtwork badge={badge} size={catalogThumbnailSize} />} title={badge.name} description={t('badges.stamps', { count: badge.threshold })} onPress={() => navigation.navigate('AdminBadgeForm', { badgeId: badge.id })} />
       )}
       emptyView={
         <EmptyView icon={Award} title={t('badges.emptyTitle')} message={t('badges.emptyMessage')} />

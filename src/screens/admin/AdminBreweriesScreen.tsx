@@ -1,10 +1,10 @@
 import Beer from 'lucide-react-native/icons/beer';
 import { useTranslation } from 'react-i18next';
 import { CatalogFrame } from '../../components/admin/CatalogFrame';
+import { CatalogRow, catalogThumbnailSize } from '../../components/admin/CatalogRow';
 import { EmptyView } from '../../components/common/EmptyView';
 import { IconTile } from '../../components/common/IconTile';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
+import { Tag } from '../../components/common/Tag';
 import { useListAdminBreweriesQuery, type Brewery } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { joinDetails } from '../../utils/text';
@@ -23,17 +23,7 @@ export function AdminBreweriesScreen() {
       isArchived={brewery => brewery.archived}
       getSearchText={({ name, city, zip }) => joinDetails(name, city, zip)}
       renderItem={brewery => (
-        <ListGroup>
-          <ListRow
-            leading={<IconTile id={brewery.id} photoUrl={brewery.photoUrl} size={48} />}
-            title={brewery.name}
-            description={joinDetails(
-              brewery.city,
-              brewery.isMember ? brewery.region : t('breweries.notMember'),
-            )}
-            onPress={() => navigation.navigate('AdminBreweryForm', { breweryId: brewery.id })}
-          />
-        </ListGroup>
+        <CatalogRow thumbnail={<IconTile id={brewery.id} photoUrl={brewery.photoUrl} size={catalogThumbnailSize} />} title={brewery.name} description={joinDetails(brewery.city, brewery.region)} onPress={() => navigation.navigate('AdminBreweryForm', { breweryId: brewery.id })}>{!brewery.isMember && <Tag tone="neutral" label={t('breweries.notMember')} />}</CatalogRow>
       )}
       emptyView={
         <EmptyView
@@ -41,7 +31,7 @@ export function AdminBreweriesScreen() {
           title={t('breweries.emptyTitle')}
           message={t('breweries.emptyMessage')}
           action={{
-            label: t('firstSteps.import'),
+            label: t('setup.import'),
             variant: 'outline',
             onPress: () => navigation.navigate('AdminImport'),
           }}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { FirstSteps } from '../../components/adminHome/FirstSteps';
 import { ManageList } from '../../components/adminHome/ManageList';
+import { PendingTasks } from '../../components/adminHome/PendingTasks';
+import { SetupPrompt } from '../../components/adminHome/SetupPrompt';
 import { VisitRanking } from '../../components/adminHome/VisitRanking';
-import { WaitingWork } from '../../components/adminHome/WaitingWork';
 import { WeeklyCheckInChart } from '../../components/adminHome/WeeklyCheckInChart';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
@@ -25,15 +25,15 @@ export function AdminHomeScreen() {
       title={t('home.title')}
       onRefresh={() => Promise.all([summaryQuery.refetch(), statisticsQuery.refetch()])}
     >
-      <OfflineBanner />
+      {summaryQuery.data && <OfflineBanner />}
       <QueryBoundary
         query={summaryQuery}
         skeleton={<Skeleton rowCount={2} heroHeight={chartSkeletonHeight} />}
       >
         {summary => (
           <>
-            <FirstSteps summary={summary} />
-            <WaitingWork summary={summary} />
+            <SetupPrompt summary={summary} />
+            <PendingTasks summary={summary} />
           </>
         )}
       </QueryBoundary>

@@ -30,7 +30,7 @@ export function AdminPeopleScreen() {
 
   return (
     <ScreenFrame title={t('sections.AdminPeople')} layout="fixed">
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <SearchField
         placeholder={t('people.search')}
         value={searchText}

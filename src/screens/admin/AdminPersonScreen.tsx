@@ -20,7 +20,7 @@ export function AdminPersonScreen({ route }: RouteProps<'AdminPerson'>) {
   );
   return (
     <ScreenFrame title={t('person.title')} layout="fixed">
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <QueryBoundary query={query}>
         {record => (
           <PersonActivity

@@ -8,9 +8,9 @@ import { QueryList } from '../../components/common/QueryList';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { DealListItem } from '../../components/deals/DealListItem';
 import { useActiveDeals, type BreweryDeal } from '../../components/deals/useActiveDeals';
+import { useFindBreweryAction } from '../../components/passport/useFindBreweryAction';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { useListBreweriesQuery } from '../../lib/api/generated/endpoints';
-import { useAppNavigation } from '../../navigation/appNavigation';
 import { measureMeters, type Position } from '../../utils/distance';
 
 /** Without an origin, the deals keep the server's order: ending soonest first. */
@@ -26,7 +26,7 @@ function sortByDistance(deals: BreweryDeal[], origin: Position | undefined) {
 
 export function DealsScreen() {
   const { t } = useTranslation('deals');
-  const navigation = useAppNavigation();
+  const findBreweryAction = useFindBreweryAction();
   const directoryQuery = useListBreweriesQuery();
   const { query, deals } = useActiveDeals();
   const { position, locality } = useSearchOrigin();
@@ -57,10 +57,7 @@ export function DealsScreen() {
             tone="points"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{
-              label: t('empty.action'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-            }}
+            action={findBreweryAction}
           />
         }
       />

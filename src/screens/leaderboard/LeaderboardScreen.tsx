@@ -10,12 +10,12 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Skeleton } from '../../components/common/Skeleton';
 import { OwnRankCard } from '../../components/leaderboard/OwnRankCard';
 import { Ranking } from '../../components/leaderboard/Ranking';
+import { useFindBreweryAction } from '../../components/passport/useFindBreweryAction';
 import { useGetLeaderboardQuery, type LeaderboardPeriod } from '../../lib/api/generated/endpoints';
-import { useAppNavigation } from '../../navigation/appNavigation';
 
 export function LeaderboardScreen() {
   const { t } = useTranslation('leaderboard');
-  const navigation = useAppNavigation();
+  const findBreweryAction = useFindBreweryAction();
   const [period, setPeriod] = useState<LeaderboardPeriod>('month');
   // `currentData` never holds the other period's ranking.
   const {
@@ -53,10 +53,7 @@ export function LeaderboardScreen() {
                 tone="points"
                 title={t('emptyTitle')}
                 message={t('emptyMessage')}
-                action={{
-                  label: t('emptyAction'),
-                  onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-                }}
+                action={findBreweryAction}
               />
             )}
           </QueryBoundary>

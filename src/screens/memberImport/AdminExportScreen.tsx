@@ -10,6 +10,7 @@ import { Icon, type IconComponent } from '../../components/common/Icon';
 import { Column } from '../../components/common/Layout';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { api, type ReportName } from '../../lib/api/generated/endpoints';
@@ -56,6 +57,7 @@ export function AdminExportScreen() {
   const { t } = useTranslation('memberImport');
   return (
     <ScreenFrame title={t('export.title')}>
+<OfflineBanner message={t('export.offline')} />
       <Column>
         <EmptyView icon={FileDown} title={t('export.heading')} message={t('export.message')} />
         <ListGroup>

@@ -1,18 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Columns3 from 'lucide-react-native/icons/columns-3';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
-import { EmptyView } from '../../components/common/EmptyView';
 import { IconButton } from '../../components/common/IconButton';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { ImportInstructions } from '../../components/memberImport/ImportInstructions';
 import { ImportReportList } from '../../components/memberImport/ImportReportList';
 import { useMemberImport } from '../../components/memberImport/useMemberImport';
 import { useAppNavigation } from '../../navigation/appNavigation';
@@ -43,20 +38,8 @@ export function AdminImportScreen() {
           </>
         }
       >
-        <EmptyView icon={FileSpreadsheet} title={t('intro.title')} message={t('intro.message')} />
-        <ListGroup>
-          <ListRow
-            icon={Columns3}
-            title={t('intro.requiredTitle')}
-            description={t('intro.required')}
-          />
-          <ListRow
-            icon={ListPlus}
-            title={t('intro.optionalTitle')}
-            description={t('intro.optional')}
-          />
-          <ListRow icon={ShieldCheck} title={t('intro.safeTitle')} description={t('intro.safe')} />
-        </ListGroup>
+        <OfflineBanner message={t('offline')} />
+<ImportInstructions />
       </ScreenFrame>
     );
   }
@@ -74,12 +57,11 @@ export function AdminImportScreen() {
       footer={
         <>
           {errorBanner}
-          {result.isApplied ? (
+          {result.isApplied || count === 0 ? (
             <Button label={t('common:actions.done')} onPress={navigation.goBack} />
           ) : (
             <Button
-              label={count > 0 ? t('apply', { count }) : t('nothingToApply')}
-              isDisabled={count === 0}
+              label={t('apply', { count })}
               isBusy={isBusy}
               onPress={() => runStep('apply')}
             />
@@ -90,6 +72,7 @@ export function AdminImportScreen() {
       {result.isApplied && (
         <Banner tone="success" icon={CircleCheck} message={t('applied', { count })} />
       )}
+{count === 0 && <Banner tone="primary" message={t('nothingToApply')} />}
       <ImportReportList
         fileName={result.file.name}
         report={result.report}

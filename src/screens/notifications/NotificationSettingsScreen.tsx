@@ -7,6 +7,7 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useToast } from '../../components/common/ToastProvider';
 import { AlertPermissionBanner } from '../../components/notifications/AlertPermissionBanner';
+import { notificationIcons } from '../../components/notifications/notificationKinds';
 import { toApiError } from '../../lib/api/apiError';
 import { constraints } from '../../lib/api/generated/constraints';
 import { useGetPushSettingsQuery, type NotificationKind } from '../../lib/api/generated/endpoints';
@@ -35,7 +36,7 @@ export function NotificationSettingsScreen() {
             <ListGroup>
               {constraints.NotificationKind.enum.map(kind => (
                 <SwitchRow
-                  key={kind}
+                  key={kind} icon={notificationIcons[kind]}
                   title={t(`kinds.${kind}.title`)}
                   description={t(`kinds.${kind}.description`)}
                   value={!mutedKinds.includes(kind)}

@@ -9,6 +9,7 @@ import { QueryList } from '../../components/common/QueryList';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { AlertPermissionBanner } from '../../components/notifications/AlertPermissionBanner';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
+import { useFindBreweryAction } from '../../components/passport/useFindBreweryAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import {
   api,
@@ -36,10 +37,7 @@ export function NotificationsScreen() {
   const navigation = useAppNavigation();
   const query = usePagedQuery(api.endpoints.listNotifications, {});
   const newIds = useNewNotificationIds(query.data?.items);
-  const discoverAction = {
-    label: t('empty.action'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-  };
+  const findBreweryAction = useFindBreweryAction();
 
   return (
     <ScreenFrame
@@ -66,7 +64,7 @@ export function NotificationsScreen() {
             icon={Bell}
             title={t('empty.title')}
             message={t('empty.message')}
-            action={discoverAction}
+            action={findBreweryAction}
           />
         }
       />

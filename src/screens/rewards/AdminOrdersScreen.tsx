@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/common/Chip';
-import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import {
   FlaggedOrderQueue,
@@ -26,7 +25,6 @@ export function AdminOrdersScreen({ route }: RouteProps<'AdminOrders'>) {
   );
   return (
     <ScreenFrame title={t('queue.title')} layout="fixed">
-      <OfflineBanner />
       <ChipRow>
         {filters.map(filter => (
           <Chip

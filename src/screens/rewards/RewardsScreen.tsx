@@ -7,6 +7,7 @@ import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { QueryList } from '../../components/common/QueryList';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { useFindBreweryAction } from '../../components/passport/useFindBreweryAction';
 import { BalanceCard } from '../../components/rewards/BalanceCard';
 import { OrderCard } from '../../components/rewards/OrderCard';
 import { PrizeCard } from '../../components/rewards/PrizeCard';
@@ -16,11 +17,10 @@ import {
   useListOrdersQuery,
   useListPrizesQuery,
 } from '../../lib/api/generated/endpoints';
-import { useAppNavigation } from '../../navigation/appNavigation';
 
 export function RewardsScreen() {
   const { t } = useTranslation('rewards');
-  const navigation = useAppNavigation();
+  const findBreweryAction = useFindBreweryAction();
   const [tab, setTab] = useState<'prizes' | 'orders'>('prizes');
   const { pointsBalance } = useCurrentUser();
   const userQuery = useGetMeQuery();
@@ -58,10 +58,7 @@ export function RewardsScreen() {
               tone="points"
               title={t('prize.emptyTitle')}
               message={t('prize.emptyMessage')}
-              action={{
-                label: t('prize.emptyAction'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-              }}
+              action={findBreweryAction}
             />
           }
         />

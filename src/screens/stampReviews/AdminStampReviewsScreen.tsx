@@ -17,7 +17,7 @@ export function AdminStampReviewsScreen() {
   const openItem = query.data?.items.find(item => item.id === openReviewId);
   return (
     <ScreenFrame title={t('queue.title')} layout="fixed">
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <QueryList
         query={query}
         items={query.data?.items}

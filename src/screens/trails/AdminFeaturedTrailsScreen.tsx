@@ -31,7 +31,7 @@ export function AdminFeaturedTrailsScreen() {
         />
       }
     >
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <SearchField
         placeholder={t('admin.search')}
         value={searchText}

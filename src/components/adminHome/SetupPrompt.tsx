@@ -8,26 +8,26 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Surface } from '../common/Surface';
 
-/** Says what a new programme lacks. It renders nothing once there are breweries and a prize. */
-export function FirstSteps({ summary }: { summary: AdminSummary }) {
+/** Prompts for the first brewery and then the first prize. It renders nothing once both exist. */
+export function SetupPrompt({ summary }: { summary: AdminSummary }) {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   if (summary.breweryCount === 0) {
     return (
       <Surface variant="brand" padding="xl">
         <AppText variant="heading" role="heading">
-          {t('firstSteps.title')}
+          {t('setup.title')}
         </AppText>
         <AppText variant="bodySmall" color="textMuted">
-          {t('firstSteps.message')}
+          {t('setup.message')}
         </AppText>
         <Button
-          label={t('firstSteps.import')}
+          label={t('setup.import')}
           icon={FileUp}
           onPress={() => navigation.navigate('AdminImport')}
         />
         <Button
-          label={t('firstSteps.add')}
+          label={t('setup.add')}
           variant="outline"
           onPress={() => navigation.navigate('AdminBreweryForm')}
         />
@@ -36,11 +36,11 @@ export function FirstSteps({ summary }: { summary: AdminSummary }) {
   }
   if (summary.prizeCount === 0) {
     const action = {
-      label: t('firstSteps.prizeAction'),
+      label: t('setup.prizeAction'),
       onPress: () => navigation.navigate('AdminPrizeForm'),
     };
     return (
-      <Banner tone="primary" icon={Gift} message={t('firstSteps.prizeMessage')} action={action} />
+      <Banner tone="primary" icon={Gift} message={t('setup.prizeMessage')} action={action} />
     );
   }
   return null;

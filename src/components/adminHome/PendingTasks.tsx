@@ -15,7 +15,7 @@ import { Surface } from '../common/Surface';
 import { Tag } from '../common/Tag';
 import { FlaggedOrdersNotice } from '../rewards/FlaggedOrdersNotice';
 
-export function WaitingWork({ summary }: { summary: AdminSummary }) {
+export function PendingTasks({ summary }: { summary: AdminSummary }) {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const { pendingOrderCount, openRequestCount, pendingReviewCount } = summary;
