@@ -28,6 +28,21 @@ test('a row without coordinates opens as a filled-in form', async ({ app }) => {
   await expect(app.getField('City')).toHaveValue('Waco');
 });
 
+test('the preview counts a row as unchanged once its pin is added', async ({ app }) => {
+  await app.launch({ session: await logInAs('admin') });
+  await app.openScreen('AdminImport');
+  await chooseMemberList(app, ['Zapata Spur Brewing,2 Main St,Quanah,,']);
+  await app.getButton('Add the pin for Zapata Spur Brewing').click();
+
+  await app.getButton('Map pin: No pin yet').click();
+  await app.getField('Coordinates').fill('34.2978, -99.7404');
+  await app.getButton('Use this pin').click();
+  await app.getButton('Save brewery').click();
+
+  await expect(app.page.getByRole('radio', { name: 'Unchanged (1)' })).toBeVisible();
+  await expect(app.getButton('Done')).toBeVisible();
+});
+
 test('an export is shared as a CSV file that Excel reads as UTF-8', async ({ app }) => {
   await app.launch({ session: await logInAs('admin') });
   await app.openScreen('AdminExport');
