@@ -1,3 +1,4 @@
+import Stamp from 'lucide-react-native/icons/stamp';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { FormFooter } from '../../components/form/FormFooter';
+import { FormIntro } from '../../components/form/FormIntro';
 import { FormTextField } from '../../components/form/FormTextField';
 import { inputPresets } from '../../components/form/inputPresets';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -45,6 +47,7 @@ export function RegisterScreen({ route }: RouteProps<'Register'>) {
       title={t('register.title')}
       footer={<FormFooter submission={submission} label={t('register.submit')} />}
     >
+      <FormIntro icon={Stamp} message={t('register.message')} />
       <FormTextField
         form={form}
         name="displayName"

@@ -1,9 +1,9 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
+import Stamp from 'lucide-react-native/icons/stamp';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { DetailRow } from '../../components/common/DetailRow';
 import { EmptyView } from '../../components/common/EmptyView';
@@ -13,6 +13,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { FormFooter } from '../../components/form/FormFooter';
+import { FormIntro } from '../../components/form/FormIntro';
 import { FormTextField } from '../../components/form/FormTextField';
 import { describeRecordedPosition } from '../../components/stampReviews/describeRecordedPosition';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
@@ -48,7 +49,7 @@ export function RequestStampReviewScreen({ route }: RouteProps<'RequestStampRevi
       footer={<FormFooter submission={submission} label={t('request.submit')} icon={Send} />}
     >
       <OfflineBanner message={t('request.offline')} />
-      <AppText color="textMuted">{t('request.introduction')}</AppText>
+      <FormIntro icon={Stamp} message={t('request.introduction')} />
       {brewery && (
         <ListGroup>
           <ListRow

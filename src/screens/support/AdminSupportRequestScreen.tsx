@@ -2,6 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/common/ListGroup';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
@@ -75,12 +76,12 @@ export function AdminSupportRequestScreen({ route }: RouteProps<'AdminSupportReq
                   constraints={constraints.SupportMessage}
                   multiline
                 />
-                <SwitchRow
+                <ListGroup><SwitchRow
                   title={t('inbox.closesRequest')}
                   description={t('inbox.closesRequestDescription')}
                   value={closesRequest}
                   onChange={setClosesRequest}
-                />
+                /></ListGroup>
                 <SupportStatusButton request={request} />
               </>
             )}
