@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { apiUrl } from './support/environment';
 import type { PreviewApp } from './support/PreviewApp';
-import { createCredentials, launchAtSignIn, listNotificationTitles, submitRegistration, submitSignIn, waitForMail } from './support/accounts';
+import {
+  createCredentials,
+  launchAtSignIn,
+  listNotificationTitles,
+  submitRegistration,
+  submitSignIn,
+  waitForMail,
+} from './support/accounts';
 import { callApi, earnStamps, registerVisitor } from './support/server';
 import { expect, test } from './support/test';
 

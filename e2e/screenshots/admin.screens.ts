@@ -26,7 +26,10 @@ test('admin home', async ({ app }) => {
   await captureScreen(app, 'admin/home-empty');
 });
 
-for (const [state, response] of [['loading', 'pending'], ['error', 'error']] as const) {
+for (const [state, response] of [
+  ['loading', 'pending'],
+  ['error', 'error'],
+] as const) {
   test(`admin home and person: ${state}`, async ({ app }) => {
     const session = await logInAs('admin');
     await interceptApi(app, '/admin/**', response);

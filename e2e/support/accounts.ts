@@ -12,7 +12,10 @@ export function createCredentials() {
   return { email: `${randomUUID()}@example.com`, password: randomUUID() };
 }
 
-export async function submitRegistration(app: PreviewApp, { email, password } = createCredentials()) {
+export async function submitRegistration(
+  app: PreviewApp,
+  { email, password } = createCredentials(),
+) {
   await app.getField('Display name').fill('Jordan');
   await app.getField('Email').fill(email);
   await app.getField('Password').fill(password);

@@ -49,7 +49,7 @@ paths:
     patch:
       operationId: updateMe
       summary: Changes only the fields that are present.
-      tags: [me, leaderboard]
+      tags: [me, leaderboard, adminUsers]
       requestBody:
         required: true
         content:
@@ -375,7 +375,7 @@ paths:
       operationId: updateUser
       summary: Applies to the next request of that user. The last admin cannot be demoted.
       x-roles: [admin]
-      tags: [adminUsers, me, leaderboard]
+      tags: [adminUsers, me, leaderboard, adminOrders, support, stampReviews]
       parameters:
         - $ref: '#/components/parameters/ResourceId'
       requestBody:
@@ -554,7 +554,7 @@ paths:
     post:
       operationId: joinStaff
       summary: Makes the caller staff of the code's brewery. An admin is refused, and wrong codes are rate limited.
-      tags: [me, staff]
+      tags: [me, confirmations]
       requestBody:
         required: true
         content:
@@ -1535,7 +1535,7 @@ paths:
       operationId: decideStampReview
       summary: Approval grants the stamp, its badges and the referral once. Repeating a decision changes nothing.
       x-roles: [admin]
-      tags: [stampReviews, adminSummary, adminUsers]
+      tags: [stampReviews, adminSummary, adminUsers, checkIns, leaderboard]
       parameters:
         - $ref: '#/components/parameters/ResourceId'
       requestBody:
@@ -1952,7 +1952,9 @@ components:
       enum: [North Texas, Central Texas, Hill Country, Gulf Coast, East Texas, South Texas, West Texas, Panhandle]
     TimeZone:
       type: string
+      description: The default is America/Denver west of `x-mountain-time-longitude`.
       enum: [America/Chicago, America/Denver]
+      x-mountain-time-longitude: -104.92
     WebUrl:
       type: string
       description: An http or https URL. An empty string means none.

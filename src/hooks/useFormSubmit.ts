@@ -3,7 +3,9 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { toApiError, type ApiError } from '../lib/api/apiError';
 import { useAsyncAction } from './useAsyncAction';
 
-export type FieldsByErrorCode<Values extends FieldValues> = Partial<Record<ApiError['code'], FieldPath<Values>>>;
+export type FieldsByErrorCode<Values extends FieldValues> = Partial<
+  Record<ApiError['code'], FieldPath<Values>>
+>;
 
 /**
  * Validates and saves a form. A server error goes beside the field that it names, or the field that

@@ -64,7 +64,12 @@ export function BadgeFields({ form, onUploadingChange }: BadgeFieldsProps) {
         isOptional
         multiline
       />
-      <PhotoUploadField form={form} name="iconUrl" label={t('badgeForm.icon')} onUploadingChange={onUploadingChange} />
+      <PhotoUploadField
+        form={form}
+        name="iconUrl"
+        label={t('badgeForm.icon')}
+        onUploadingChange={onUploadingChange}
+      />
     </>
   );
 }

@@ -36,7 +36,12 @@ export function CatalogFormFrame({
       title={title}
       leading="close"
       footer={
-        <FormFooter submission={submission} label={saveLabel} fieldError={fieldError} isDisabled={isUploading} />
+        <FormFooter
+          submission={submission}
+          label={saveLabel}
+          fieldError={fieldError}
+          isDisabled={isUploading}
+        />
       }
     >
       <OfflineBanner message={t('catalogForm.offline')} />

@@ -39,9 +39,7 @@ export function SetupPrompt({ summary }: { summary: AdminSummary }) {
       label: t('setup.prizeAction'),
       onPress: () => navigation.navigate('AdminPrizeForm'),
     };
-    return (
-      <Banner tone="primary" icon={Gift} message={t('setup.prizeMessage')} action={action} />
-    );
+    return <Banner tone="primary" icon={Gift} message={t('setup.prizeMessage')} action={action} />;
   }
   return null;
 }

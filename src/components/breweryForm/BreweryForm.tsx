@@ -39,9 +39,21 @@ export function BreweryForm({ brewery, draft = {} }: BreweryFormProps) {
   );
 
   return (
-    <CatalogFormFrame title={t(brewery ? 'breweryForm.editTitle' : 'breweries.create')} saveLabel={t('breweryForm.save')} submission={submission} isUploading={isUploading} fieldError={form.formState.errors.pin?.message}
-archiving={brewery && {
-entityName: brewery.name, isArchived: brewery.archived, archiveMessage: t('breweryForm.archiveMessage'), onChange: archived => updateBrewery({ id: brewery.id, body: { archived } }).unwrap() }}>
+    <CatalogFormFrame
+      title={t(brewery ? 'breweryForm.editTitle' : 'breweries.create')}
+      saveLabel={t('breweryForm.save')}
+      submission={submission}
+      isUploading={isUploading}
+      fieldError={form.formState.errors.pin?.message}
+      archiving={
+        brewery && {
+          entityName: brewery.name,
+          isArchived: brewery.archived,
+          archiveMessage: t('breweryForm.archiveMessage'),
+          onChange: archived => updateBrewery({ id: brewery.id, body: { archived } }).unwrap(),
+        }
+      }
+    >
       {brewery?.isMember && !brewery.archived && <StaffCodeRow brewery={brewery} />}
       <FormTextField
         form={form}
@@ -85,6 +97,6 @@ entityName: brewery.name, isArchived: brewery.archived, archiveMessage: t('brewe
           )}
         />
       </ListGroup>
-</CatalogFormFrame>
+    </CatalogFormFrame>
   );
 }

@@ -60,7 +60,9 @@ export function LocationFields({ form }: { form: UseFormReturn<BreweryFormValues
           />
         )}
       />
-      <FormProvider {...form}><RegionFields derivableFields={isNewBrewery ? ['region', 'timeZone'] : []} /></FormProvider>
+      <FormProvider {...form}>
+        <RegionFields derivableFields={isNewBrewery ? ['region', 'timeZone'] : []} />
+      </FormProvider>
     </>
   );
 }

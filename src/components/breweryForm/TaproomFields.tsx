@@ -29,7 +29,12 @@ export function TaproomFields({ form, onUploadingChange }: TaproomFieldsProps) {
         isOptional
         multiline
       />
-      <PhotoUploadField form={form} name="photoUrl" label={t('common:photo.label')} onUploadingChange={onUploadingChange} />
+      <PhotoUploadField
+        form={form}
+        name="photoUrl"
+        label={t('common:photo.label')}
+        onUploadingChange={onUploadingChange}
+      />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import type { Brewery, BreweryChanges, NewBrewery, WeeklyHours } from '../../lib/api/generated/endpoints';
+import type {
+  Brewery,
+  BreweryChanges,
+  NewBrewery,
+  WeeklyHours,
+} from '../../lib/api/generated/endpoints';
 import type { Position } from '../../utils/distance';
 import type { RegionValues } from '../admin/RegionFields';
 

@@ -18,6 +18,8 @@ export function useBreweryForm(
   const [initialValues] = useState(() => buildBreweryFormValues(brewery));
   const form = useForm({ defaultValues: initialValues });
 
-  const submission = useSaveAndClose(form, t('breweryForm.saved'), values => saveBrewery(toBreweryChanges(values, initialValues), values));
+  const submission = useSaveAndClose(form, t('breweryForm.saved'), values =>
+    saveBrewery(toBreweryChanges(values, initialValues), values),
+  );
   return { form, submission };
 }

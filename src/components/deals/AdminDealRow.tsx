@@ -35,13 +35,19 @@ export function AdminDealRow({ deal, onPress }: { deal: Deal; onPress(): void })
     end: formatDate(deal.endsAt, status === 'ended' ? 'full' : 'monthDay', deal.timeZone),
   });
   return (
-    <CatalogRow thumbnail={<IconTile id={deal.breweryId} icon={TagIcon} size={catalogThumbnailSize} />} title={deal.title} description={joinDetails(deal.breweryName, t('admin.useCount', { count: deal.confirmedUseCount }))} onPress={onPress}>
-            {!deal.archived && (
-              <Tag label={t(`admin.status.${status}`)} tone={tonesByStatus[status]} />
-            )}
-            <AppText variant="caption" color="textMuted" style={layoutStyles.shrink}>
-              {period}
-            </AppText>
-          </CatalogRow>
+    <CatalogRow
+      thumbnail={<IconTile id={deal.breweryId} icon={TagIcon} size={catalogThumbnailSize} />}
+      title={deal.title}
+      description={joinDetails(
+        deal.breweryName,
+        t('admin.useCount', { count: deal.confirmedUseCount }),
+      )}
+      onPress={onPress}
+    >
+      {!deal.archived && <Tag label={t(`admin.status.${status}`)} tone={tonesByStatus[status]} />}
+      <AppText variant="caption" color="textMuted" style={layoutStyles.shrink}>
+        {period}
+      </AppText>
+    </CatalogRow>
   );
 }

@@ -1,5 +1,10 @@
 import type { Deal, DealInput } from '../../lib/api/generated/endpoints';
-import { getTimeAfterDays, toPeriod, toPeriodValues, type PeriodValues } from '../form/PeriodFields';
+import {
+  getTimeAfterDays,
+  toPeriod,
+  toPeriodValues,
+  type PeriodValues,
+} from '../form/PeriodFields';
 
 type DealFormValues = PeriodValues &
   Record<'breweryId' | 'title' | 'terms' | 'perUserLimit', string>;

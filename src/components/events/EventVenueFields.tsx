@@ -53,7 +53,14 @@ export function EventVenueFields({ form }: { form: UseFormReturn<EventFormValues
 
   return (
     <>
-      <BreweryField form={form} name="breweryId" label={t('admin.host')} hint={t('admin.hostHint')} isOptional onSelect={applyHost} />
+      <BreweryField
+        form={form}
+        name="breweryId"
+        label={t('admin.host')}
+        hint={t('admin.hostHint')}
+        isOptional
+        onSelect={applyHost}
+      />
       <FormTextField
         form={form}
         name="venue"
@@ -68,8 +75,6 @@ export function EventVenueFields({ form }: { form: UseFormReturn<EventFormValues
         value={pin.field.value ?? undefined}
         onChange={changePosition}
       />
-      
-      
     </>
   );
 }

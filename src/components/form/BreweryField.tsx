@@ -1,6 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useController, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
 import type { Brewery } from '../../lib/api/generated/endpoints';
@@ -18,7 +23,12 @@ interface BreweryFieldProps<Values extends FieldValues> extends Omit<FieldProps,
 }
 
 /** A brewery picker bound to react-hook-form. It is required unless `isOptional`. */
-export function BreweryField<Values extends FieldValues>({ form, name, onSelect, ...fieldProps }: BreweryFieldProps<Values>) {
+export function BreweryField<Values extends FieldValues>({
+  form,
+  name,
+  onSelect,
+  ...fieldProps
+}: BreweryFieldProps<Values>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({
@@ -47,7 +57,11 @@ export function BreweryField<Values extends FieldValues>({ form, name, onSelect,
           style={layoutStyles.fill}
         />
         {fieldProps.isOptional && !isEmpty && (
-          <IconButton icon={X} label={t('breweryPicker.clear')} onPress={() => field.onChange('')} />
+          <IconButton
+            icon={X}
+            label={t('breweryPicker.clear')}
+            onPress={() => field.onChange('')}
+          />
         )}
       </Row>
       {isOpen && (

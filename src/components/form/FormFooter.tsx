@@ -23,7 +23,9 @@ export function FormFooter({
     : undefined;
   return (
     <>
-      {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} action={retryAction} />}
+      {errorMessage !== undefined && (
+        <Banner tone="danger" message={errorMessage} action={retryAction} />
+      )}
       <Button {...buttonProps} isBusy={isSubmitting} onPress={submit} />
     </>
   );

@@ -1,7 +1,12 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useController, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -30,7 +35,12 @@ interface PhotoUploadFieldProps<Values extends FieldValues> {
 const previewHeight = 160;
 
 /** Uploads a photo as soon as it is chosen. */
-export function PhotoUploadField<Values extends FieldValues>({ form, name, label, onUploadingChange }: PhotoUploadFieldProps<Values>) {
+export function PhotoUploadField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  onUploadingChange,
+}: PhotoUploadFieldProps<Values>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { files } = useServices();

@@ -11,7 +11,12 @@ interface RadioChipsFieldProps<Value> extends FieldProps {
 }
 
 /** A single choice among a few short options, all of them visible. */
-export function RadioChipsField<Value extends string>({ options, value, onChange, ...fieldProps }: RadioChipsFieldProps<Value>) {
+export function RadioChipsField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: RadioChipsFieldProps<Value>) {
   return (
     <FieldFrame {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} wrap style={styles.chips}>

@@ -73,5 +73,6 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.surface,
   },
-  code: { fontSize: 24, lineHeight: 32, letterSpacing: 2 },
+  // iOS does not scale a fixed line height, so `adjustsFontSizeToFit` can shrink the text to 4 points.
+  code: { fontSize: 24, lineHeight: undefined, letterSpacing: 2 },
 }));

@@ -10,16 +10,28 @@ export function AdminPrizeRow({ prize }: { prize: Prize }) {
   const navigation = useAppNavigation();
   const { pickupBrewery } = prize;
   return (
-    <CatalogRow thumbnail={<PrizeTile prizeId={prize.id} title={prize.title} photoUrl={prize.photoUrl} size={catalogThumbnailSize} />} title={prize.title} description={pickupBrewery ? t('prize.pickupAt', { name: pickupBrewery.name }) : t('catalog.ships')} onPress={() => navigation.navigate('AdminPrizeForm', { prizeId: prize.id })}>
-            <Tag label={t('common:points', { count: prize.costPoints })} />
-            {prize.stock > 0 ? (
-              <Tag tone="primary" label={t('prize.stock', { count: prize.stock })} />
-            ) : (
-              <Tag tone="danger" label={t('prize.outOfStock')} />
-            )}
-            {pickupBrewery?.isFormerMember && (
-              <Tag tone="neutral" label={t('catalog.formerMember')} />
-            )}
-          </CatalogRow>
+    <CatalogRow
+      thumbnail={
+        <PrizeTile
+          prizeId={prize.id}
+          title={prize.title}
+          photoUrl={prize.photoUrl}
+          size={catalogThumbnailSize}
+        />
+      }
+      title={prize.title}
+      description={
+        pickupBrewery ? t('prize.pickupAt', { name: pickupBrewery.name }) : t('catalog.ships')
+      }
+      onPress={() => navigation.navigate('AdminPrizeForm', { prizeId: prize.id })}
+    >
+      <Tag label={t('common:points', { count: prize.costPoints })} />
+      {prize.stock > 0 ? (
+        <Tag tone="primary" label={t('prize.stock', { count: prize.stock })} />
+      ) : (
+        <Tag tone="danger" label={t('prize.outOfStock')} />
+      )}
+      {pickupBrewery?.isFormerMember && <Tag tone="neutral" label={t('catalog.formerMember')} />}
+    </CatalogRow>
   );
 }

@@ -86,7 +86,12 @@ export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
         multiline
         constraints={constraints.PrizeDescription}
       />
-      <PhotoUploadField form={form} name="photoUrl" label={t('common:photo.label')} onUploadingChange={onUploadingChange} />
+      <PhotoUploadField
+        form={form}
+        name="photoUrl"
+        label={t('common:photo.label')}
+        onUploadingChange={onUploadingChange}
+      />
     </>
   );
 }

@@ -36,16 +36,31 @@ export function PrizeForm({ prize }: { prize?: Prize }) {
 
   function savePrize(values: PrizeFormValues) {
     const body = toPrizeBody(values);
-    return prize ? saveChanges(prize.id, body) : createPrize({ body: { ...body, id: newPrizeId } }).unwrap();
+    return prize
+      ? saveChanges(prize.id, body)
+      : createPrize({ body: { ...body, id: newPrizeId } }).unwrap();
   }
 
-  const submission = useSaveAndClose(form, t('prizeForm.saved'), savePrize, { stock_changed: 'stock' });
+  const submission = useSaveAndClose(form, t('prizeForm.saved'), savePrize, {
+    stock_changed: 'stock',
+  });
 
   return (
-    <CatalogFormFrame title={t(prize ? 'prizeForm.editTitle' : 'catalog.create')} saveLabel={t('prizeForm.save')} submission={submission} isUploading={isUploading}
-archiving={prize && {
-entityName: prize.title, isArchived: !prize.active, archiveMessage: t('prizeForm.archiveMessage'), onChange: archived => updatePrize({ id: prize.id, body: { active: !archived } }).unwrap() }}>
+    <CatalogFormFrame
+      title={t(prize ? 'prizeForm.editTitle' : 'catalog.create')}
+      saveLabel={t('prizeForm.save')}
+      submission={submission}
+      isUploading={isUploading}
+      archiving={
+        prize && {
+          entityName: prize.title,
+          isArchived: !prize.active,
+          archiveMessage: t('prizeForm.archiveMessage'),
+          onChange: archived => updatePrize({ id: prize.id, body: { active: !archived } }).unwrap(),
+        }
+      }
+    >
       <PrizeFields form={form} onUploadingChange={setIsUploading} />
-</CatalogFormFrame>
+    </CatalogFormFrame>
   );
 }

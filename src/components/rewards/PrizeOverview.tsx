@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { DetailRow } from '../common/DetailRow';
 import { Column } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
+import { Surface } from '../common/Surface';
 import { formatAvailability } from './prizeText';
 import { PrizeTile } from './PrizeTile';
 
@@ -20,17 +21,19 @@ export function PrizeOverview({ prize, pointsBalance }: { prize: Prize; pointsBa
       {prize.photoUrl ? (
         <Cover id={prize.id} photoUrl={prize.photoUrl} style={styles.photo} />
       ) : (
-<Column align="center" justify="center" style={styles.illustration}>
-<Cover id={prize.id} style={StyleSheet.absoluteFill} />
-<Surface padding="xs"><PrizeTile prizeId={prize.id} title={prize.title} size={68} /></Surface>
-</Column>
-)}
-<Column gap="xs">
-          <AppText variant="subheading">{prize.title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatAvailability(prize)}
-          </AppText>
+        <Column align="center" justify="center" style={styles.illustration}>
+          <Cover id={prize.id} style={StyleSheet.absoluteFill} />
+          <Surface padding="xs">
+            <PrizeTile prizeId={prize.id} title={prize.title} size={68} />
+          </Surface>
         </Column>
+      )}
+      <Column gap="xs">
+        <AppText variant="subheading">{prize.title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatAvailability(prize)}
+        </AppText>
+      </Column>
       {prize.description ? <AppText variant="bodySmall">{prize.description}</AppText> : null}
       <ListGroup>
         <DetailRow label={t('redeem.cost')} value={formatPoints(prize.costPoints)} />
@@ -45,5 +48,6 @@ export function PrizeOverview({ prize, pointsBalance }: { prize: Prize; pointsBa
 }
 
 const styles = StyleSheet.create({
-photo: { height: 220, borderRadius: radii.hero },
-illustration: { height: 120, borderRadius: radii.hero, overflow: 'hidden' } });
+  photo: { height: 220, borderRadius: radii.hero },
+  illustration: { height: 120, borderRadius: radii.hero, overflow: 'hidden' },
+});

@@ -68,7 +68,13 @@ export function RedemptionForm({ prize, isPlaced, onRedeem }: RedemptionFormProp
           name="prizeVariant"
           rules={{ required: t('redeem.variantRequired') }}
           render={({ field, fieldState }) => (
-            <RadioChipsField label={t('redeem.variant')} error={fieldState.error?.message} options={prize.variants.map(value => ({ value, label: value }))} value={field.value} onChange={field.onChange} />
+            <RadioChipsField
+              label={t('redeem.variant')}
+              error={fieldState.error?.message}
+              options={prize.variants.map(value => ({ value, label: value }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
       )}

@@ -51,12 +51,14 @@ export function CodeEntry({ check }: { check: CodeCheck }) {
       ) : (
         <CodeInput value={check.code} onChange={check.changeCode} />
       )}
-      {!(isCompact && check.details) && (<Button
-        label={t(isScanMode ? 'typeInstead' : 'scanInstead')}
-        icon={isScanMode ? Keyboard : ScanLine}
-        variant="outline"
-        onPress={switchMode}
-      />)}
+      {!(isCompact && check.details) && (
+        <Button
+          label={t(isScanMode ? 'typeInstead' : 'scanInstead')}
+          icon={isScanMode ? Keyboard : ScanLine}
+          variant="outline"
+          onPress={switchMode}
+        />
+      )}
     </Column>
   );
 }

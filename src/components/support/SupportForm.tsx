@@ -66,7 +66,15 @@ export function SupportForm({ email, isSignedIn, onSent, children }: SupportForm
         title={t('form.heading')}
         message={isSignedIn ? t('form.signedInMessage', { email }) : t('form.signedOutMessage')}
       />
-      <RadioChipsField label={t('form.topic')} options={constraints.SupportTopic.enum.map(value => ({ value, label: t(`topics.${value}`) }))} value={topicField.value} onChange={topicField.onChange} />
+      <RadioChipsField
+        label={t('form.topic')}
+        options={constraints.SupportTopic.enum.map(value => ({
+          value,
+          label: t(`topics.${value}`),
+        }))}
+        value={topicField.value}
+        onChange={topicField.onChange}
+      />
       {!isSignedIn && (
         <FormTextField
           form={form}

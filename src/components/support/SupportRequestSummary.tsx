@@ -29,8 +29,12 @@ export function SupportRequestSummary({ request, isSenderVisible }: SupportReque
       <IconTile id={request.topic} icon={iconsByTopic[request.topic]} size={44} />
       <Column gap="xxs" fill>
         <AppText variant="bodyStrong">{t(`topics.${request.topic}`)}</AppText>
-{isSenderVisible && <AppText variant="caption" numberOfLines={1}>{request.displayName ?? request.email}</AppText>}
-<AppText variant="caption" color="textMuted">
+        {isSenderVisible && (
+          <AppText variant="caption" numberOfLines={1}>
+            {request.displayName ?? request.email}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textMuted">
           {joinDetails(
             formatDate(request.createdAt),
             replyCount > 0 && t('thread.replyCount', { count: replyCount }),

@@ -33,14 +33,27 @@ export function AdminBadgeFormScreen({ route }: RouteProps<'AdminBadgeForm'>) {
 
   const submission = useSaveAndClose(form, t('badgeForm.saved'), values => {
     const body = { ...values, threshold: Number(values.threshold) };
-    return badge ? updateBadge({ id: badge.id, body }).unwrap() : createBadge({ body: { ...body, id: newBadgeId } }).unwrap();
+    return badge
+      ? updateBadge({ id: badge.id, body }).unwrap()
+      : createBadge({ body: { ...body, id: newBadgeId } }).unwrap();
   });
 
   return (
-    <CatalogFormFrame title={t(badge ? 'badgeForm.editTitle' : 'badges.create')} saveLabel={t('badgeForm.save')} submission={submission} isUploading={isUploading}
-archiving={badge && {
-entityName: badge.name, isArchived: badge.archived, archiveMessage: t('badgeForm.archiveMessage'), onChange: archived => updateBadge({ id: badge.id, body: { archived } }).unwrap() }}>
+    <CatalogFormFrame
+      title={t(badge ? 'badgeForm.editTitle' : 'badges.create')}
+      saveLabel={t('badgeForm.save')}
+      submission={submission}
+      isUploading={isUploading}
+      archiving={
+        badge && {
+          entityName: badge.name,
+          isArchived: badge.archived,
+          archiveMessage: t('badgeForm.archiveMessage'),
+          onChange: archived => updateBadge({ id: badge.id, body: { archived } }).unwrap(),
+        }
+      }
+    >
       <BadgeFields form={form} onUploadingChange={setIsUploading} />
-</CatalogFormFrame>
+    </CatalogFormFrame>
   );
 }

@@ -21,7 +21,12 @@ export function AdminBadgesScreen() {
       isArchived={badge => badge.archived}
       getSearchText={badge => badge.name}
       renderItem={badge => (
-        <CatalogRow thumbnail={<BadgeArtwork badge={badge} size={catalogThumbnailSize} />} title={badge.name} description={t('badges.stamps', { count: badge.threshold })} onPress={() => navigation.navigate('AdminBadgeForm', { badgeId: badge.id })} />
+        <CatalogRow
+          thumbnail={<BadgeArtwork badge={badge} size={catalogThumbnailSize} />}
+          title={badge.name}
+          description={t('badges.stamps', { count: badge.threshold })}
+          onPress={() => navigation.navigate('AdminBadgeForm', { badgeId: badge.id })}
+        />
       )}
       emptyView={
         <EmptyView icon={Award} title={t('badges.emptyTitle')} message={t('badges.emptyMessage')} />

@@ -23,7 +23,16 @@ export function AdminBreweriesScreen() {
       isArchived={brewery => brewery.archived}
       getSearchText={({ name, city, zip }) => joinDetails(name, city, zip)}
       renderItem={brewery => (
-        <CatalogRow thumbnail={<IconTile id={brewery.id} photoUrl={brewery.photoUrl} size={catalogThumbnailSize} />} title={brewery.name} description={joinDetails(brewery.city, brewery.region)} onPress={() => navigation.navigate('AdminBreweryForm', { breweryId: brewery.id })}>{!brewery.isMember && <Tag tone="neutral" label={t('breweries.notMember')} />}</CatalogRow>
+        <CatalogRow
+          thumbnail={
+            <IconTile id={brewery.id} photoUrl={brewery.photoUrl} size={catalogThumbnailSize} />
+          }
+          title={brewery.name}
+          description={joinDetails(brewery.city, brewery.region)}
+          onPress={() => navigation.navigate('AdminBreweryForm', { breweryId: brewery.id })}
+        >
+          {!brewery.isMember && <Tag tone="neutral" label={t('breweries.notMember')} />}
+        </CatalogRow>
       )}
       emptyView={
         <EmptyView

@@ -11,7 +11,11 @@ import { inputPresets } from '../../components/form/inputPresets';
 import { PeriodFields } from '../../components/form/PeriodFields';
 import { useSaveAndClose } from '../../hooks/useSaveAndClose';
 import { constraints } from '../../lib/api/generated/constraints';
-import { useCreateDealMutation, useSetDealArchivedMutation, useUpdateDealMutation } from '../../lib/api/generated/endpoints';
+import {
+  useCreateDealMutation,
+  useSetDealArchivedMutation,
+  useUpdateDealMutation,
+} from '../../lib/api/generated/endpoints';
 import { type RouteProps } from '../../navigation/appNavigation';
 import { useServices } from '../../services/ServicesContext';
 
@@ -27,15 +31,35 @@ export function AdminDealFormScreen({ route }: RouteProps<'AdminDealForm'>) {
 
   const submission = useSaveAndClose(form, t('admin.saved'), values => {
     const body = toDealInput(values);
-    return deal ? updateDeal({ id: deal.id, body }).unwrap() : createDeal({ body: { ...body, id: newDealId } }).unwrap();
+    return deal
+      ? updateDeal({ id: deal.id, body }).unwrap()
+      : createDeal({ body: { ...body, id: newDealId } }).unwrap();
   });
 
   return (
-    <CatalogFormFrame title={t(deal ? 'admin.edit' : 'admin.create')} saveLabel={t('admin.save')} submission={submission} fieldError={errors.breweryId?.message ?? errors.endsAt?.message}
-archiving={deal && {
-entityName: deal.title, isArchived: deal.archived, archiveMessage: t('admin.archiveMessage'), onChange: archived => setDealArchived({ id: deal.id, body: { archived } }).unwrap().then(setDeal) }}>
+    <CatalogFormFrame
+      title={t(deal ? 'admin.edit' : 'admin.create')}
+      saveLabel={t('admin.save')}
+      submission={submission}
+      fieldError={errors.breweryId?.message ?? errors.endsAt?.message}
+      archiving={
+        deal && {
+          entityName: deal.title,
+          isArchived: deal.archived,
+          archiveMessage: t('admin.archiveMessage'),
+          onChange: archived =>
+            setDealArchived({ id: deal.id, body: { archived } }).unwrap().then(setDeal),
+        }
+      }
+    >
       <Banner icon={Scale} message={t('admin.alcoholRule')} />
-      <BreweryField form={form} name="breweryId" label={t('admin.brewery')} hint={t('admin.breweryHint')} onSelect={brewery => form.setValue('timeZone', brewery.timeZone)} />
+      <BreweryField
+        form={form}
+        name="breweryId"
+        label={t('admin.brewery')}
+        hint={t('admin.breweryHint')}
+        onSelect={brewery => form.setValue('timeZone', brewery.timeZone)}
+      />
       <FormTextField
         form={form}
         name="title"
@@ -62,6 +86,6 @@ entityName: deal.title, isArchived: deal.archived, archiveMessage: t('admin.arch
         constraints={constraints.DealInput.perUserLimit}
         {...inputPresets.integer}
       />
-</CatalogFormFrame>
+    </CatalogFormFrame>
   );
 }

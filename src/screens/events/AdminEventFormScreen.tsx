@@ -37,13 +37,28 @@ export function AdminEventFormScreen({ route }: RouteProps<'AdminEventForm'>) {
 
   const submission = useSaveAndClose(form, t('admin.saved'), values => {
     const body = toEventInput(values);
-    return event ? updateEvent({ id: event.id, body }).unwrap() : createEvent({ body: { ...body, id: newEventId } }).unwrap();
+    return event
+      ? updateEvent({ id: event.id, body }).unwrap()
+      : createEvent({ body: { ...body, id: newEventId } }).unwrap();
   });
 
   return (
-    <CatalogFormFrame title={t(event ? 'admin.edit' : 'admin.create')} saveLabel={t('admin.save')} submission={submission} isUploading={isUploading} fieldError={errors.position?.message ?? errors.endsAt?.message}
-archiving={event && {
-entityName: event.title, isArchived: event.archived, archiveMessage: t('admin.archiveMessage'), onChange: archived => setEventArchived({ id: event.id, body: { archived } }).unwrap().then(setEvent) }}>
+    <CatalogFormFrame
+      title={t(event ? 'admin.edit' : 'admin.create')}
+      saveLabel={t('admin.save')}
+      submission={submission}
+      isUploading={isUploading}
+      fieldError={errors.position?.message ?? errors.endsAt?.message}
+      archiving={
+        event && {
+          entityName: event.title,
+          isArchived: event.archived,
+          archiveMessage: t('admin.archiveMessage'),
+          onChange: archived =>
+            setEventArchived({ id: event.id, body: { archived } }).unwrap().then(setEvent),
+        }
+      }
+    >
       <SegmentedControl
         options={[
           { value: 'brewery', label: t('kinds.brewery') },
@@ -61,7 +76,7 @@ entityName: event.title, isArchived: event.archived, archiveMessage: t('admin.ar
       <EventVenueFields form={form} />
       <FormProvider {...form}>
         <RegionFields derivableFields={['region']} />
-<PeriodFields timeZone={form.watch('timeZone')} />
+        <PeriodFields timeZone={form.watch('timeZone')} />
       </FormProvider>
       <FormTextField
         form={form}
@@ -79,7 +94,12 @@ entityName: event.title, isArchived: event.archived, archiveMessage: t('admin.ar
         isOptional
         {...inputPresets.url}
       />
-      <PhotoUploadField form={form} name="photoUrl" label={t('common:photo.label')} onUploadingChange={setIsUploading} />
-</CatalogFormFrame>
+      <PhotoUploadField
+        form={form}
+        name="photoUrl"
+        label={t('common:photo.label')}
+        onUploadingChange={setIsUploading}
+      />
+    </CatalogFormFrame>
   );
 }

@@ -57,7 +57,7 @@ export function AdminExportScreen() {
   const { t } = useTranslation('memberImport');
   return (
     <ScreenFrame title={t('export.title')}>
-<OfflineBanner message={t('export.offline')} />
+      <OfflineBanner message={t('export.offline')} />
       <Column>
         <EmptyView icon={FileDown} title={t('export.heading')} message={t('export.message')} />
         <ListGroup>

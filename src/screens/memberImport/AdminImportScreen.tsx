@@ -39,7 +39,7 @@ export function AdminImportScreen() {
         }
       >
         <OfflineBanner message={t('offline')} />
-<ImportInstructions />
+        <ImportInstructions />
       </ScreenFrame>
     );
   }
@@ -72,7 +72,7 @@ export function AdminImportScreen() {
       {result.isApplied && (
         <Banner tone="success" icon={CircleCheck} message={t('applied', { count })} />
       )}
-{count === 0 && <Banner tone="primary" message={t('nothingToApply')} />}
+      {count === 0 && <Banner tone="primary" message={t('nothingToApply')} />}
       <ImportReportList
         fileName={result.file.name}
         report={result.report}

@@ -36,7 +36,8 @@ export function NotificationSettingsScreen() {
             <ListGroup>
               {constraints.NotificationKind.enum.map(kind => (
                 <SwitchRow
-                  key={kind} icon={notificationIcons[kind]}
+                  key={kind}
+                  icon={notificationIcons[kind]}
                   title={t(`kinds.${kind}.title`)}
                   description={t(`kinds.${kind}.description`)}
                   value={!mutedKinds.includes(kind)}

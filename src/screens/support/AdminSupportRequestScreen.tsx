@@ -76,12 +76,14 @@ export function AdminSupportRequestScreen({ route }: RouteProps<'AdminSupportReq
                   constraints={constraints.SupportMessage}
                   multiline
                 />
-                <ListGroup><SwitchRow
-                  title={t('inbox.closesRequest')}
-                  description={t('inbox.closesRequestDescription')}
-                  value={closesRequest}
-                  onChange={setClosesRequest}
-                /></ListGroup>
+                <ListGroup>
+                  <SwitchRow
+                    title={t('inbox.closesRequest')}
+                    description={t('inbox.closesRequestDescription')}
+                    value={closesRequest}
+                    onChange={setClosesRequest}
+                  />
+                </ListGroup>
                 <SupportStatusButton request={request} />
               </>
             )}
