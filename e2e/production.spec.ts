@@ -16,7 +16,7 @@ test.use({ baseURL: productionPreviewUrl });
 
 test.beforeAll(async () => {
   test.setTimeout(deploymentTimeoutMs);
-  stopServer = await startProductionServer(admin);
+  stopServer = await startProductionServer(admin, test.info().outputPath('server.log'));
 });
 
 test.afterAll(() => stopServer?.());

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type StdioOptions } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, openSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { apiPort, buildDatabaseUrl, repositoryRoot } from './environment';
@@ -11,8 +11,14 @@ const previewPort = apiPort + 3;
 
 export const productionPreviewUrl = `http://127.0.0.1:${previewPort}`;
 
-/** Deploys the shipped binary outside the checkout, on an empty database, with one admin. */
-export async function startProductionServer(admin: { email: string; password: string }) {
+/**
+ * Deploys the shipped binary outside the checkout, on an empty database, with one admin. The output
+ * of the server and of its preview goes to `logPath`.
+ */
+export async function startProductionServer(
+  admin: { email: string; password: string },
+  logPath: string,
+) {
   const directory = mkdtempSync(join(tmpdir(), 'brewery-check-'));
   const binaryPath = join(directory, 'brewerycheck');
   const env = {
@@ -43,11 +49,13 @@ export async function startProductionServer(admin: { email: string; password: st
     input: `${admin.password}\n`,
   });
 
+  const logFile = openSync(logPath, 'w');
+  const stdio: StdioOptions = ['ignore', logFile, logFile];
   const processes = [
-    spawn(binaryPath, ['serve'], { ...inDeployment, stdio: 'ignore' }),
+    spawn(binaryPath, ['serve'], { ...inDeployment, stdio }),
     spawn('node_modules/.bin/vite', ['preview', '--config', 'dev/preview/vite.config.mts'], {
       ...inRepository,
-      stdio: 'ignore',
+      stdio,
     }),
   ];
   process.once('exit', stopServer);
