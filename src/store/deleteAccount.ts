@@ -1,7 +1,7 @@
+import { syncEventReminders } from '../components/events/eventReminders';
 import { isOutcomeUnknown } from '../lib/api/apiError';
 import { api } from '../lib/api/generated/endpoints';
 import { eraseCheckInQueue } from '../offline/eraseCheckInQueue';
-import type { PushService } from '../services/PushService';
 import { userPreferencesErased } from './preferencesSlice';
 import { selectSessionStatus } from './sessionSlice';
 import { endSession } from './sessionThunks';
@@ -12,7 +12,8 @@ export function deleteAccount(userId: string, password: string): AppThunk<Promis
   return async (dispatch, _getState, { services }) => {
     await dispatch(requestDeletion(password));
     await dispatch(eraseCheckInQueue(userId));
-    await cancelReminders(services.push).catch(services.crashReports.reportError);
+    // With no events, every event reminder is canceled. Other accounts' check-in reminders remain.
+    await syncEventReminders(services.push, []).catch(services.crashReports.reportError);
     await dispatch(endSession('signedOut'));
     dispatch(userPreferencesErased(userId));
   };
@@ -33,9 +34,4 @@ function requestDeletion(password: string): AppThunk<Promise<void>> {
     }
     throw error;
   };
-}
-
-async function cancelReminders(push: PushService) {
-  const reminderIds = await push.listReminderIds();
-  await Promise.all(reminderIds.map(id => push.cancelReminder(id)));
 }

@@ -185,7 +185,7 @@ describe('deleting the account', () => {
     const { storage, push } = app.phone;
     await queueCheckIn(app);
     await push.service.scheduleReminder(
-      { id: 'event', title: 'Fest', body: '', path: '' },
+      { id: 'event-reminder-fest', title: 'Fest', body: '', path: '' },
       new Date(),
     );
     const storageKeys = [keychainKey, 'queryCache/getMe', `checkInQueue/${app.user.id}`];
@@ -196,6 +196,16 @@ describe('deleting the account', () => {
     expect(storageKeys.map(storage.getItem)).toEqual([null, null, null]);
     expect(storage.getItem('preferences')).not.toContain(app.user.id);
     expect(push.reminders.size).toBe(0);
+  });
+
+  it('keeps the reminder of another account’s queued check-in', async () => {
+    const app = await openProfile();
+    const reminder = { id: 'checkIn/other-account', title: 'Waiting', body: '', path: '' };
+    await app.phone.push.service.scheduleReminder(reminder, new Date());
+
+    await submitDeletion(app.password);
+
+    expect([...app.phone.push.reminders.keys()]).toEqual(['checkIn/other-account']);
   });
 
   it('finishes after a lost response', async () => {
