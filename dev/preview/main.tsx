@@ -8,6 +8,9 @@ import { addBrowserFiles } from './browserFiles';
 import { DeviceControls } from './DeviceControls';
 import './preview.css';
 
+// The host name selects one of the proxies in vite.config.mts.
+const apiPath = window.location.hostname === 'production.localhost' ? '/production-api' : '/api';
+
 declare global {
   interface Window {
     /** Lets the end-to-end tests control the fake phone. */
@@ -16,7 +19,7 @@ declare global {
 }
 
 const phone = createFakePhone({
-  apiUrl: `${location.origin}/api`,
+  apiUrl: `${location.origin}${apiPath}`,
   storage: localStorage,
   transport: { httpAdapter: axios.getAdapter('xhr'), openSocket: openWebSocket },
   initialUrl: new URLSearchParams(location.search).get('link'),

@@ -43,6 +43,19 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** Set by the end-to-end tests, which run a production deployment beside the demo server. */
+const productionApiPort = process.env.PRODUCTION_API_PORT;
+
+function buildProxy(pathPrefix: string, port: number) {
+  return {
+    [`${pathPrefix}/`]: {
+      target: `http://127.0.0.1:${port}`,
+      ws: true,
+      rewrite: (path: string) => path.slice(pathPrefix.length),
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
   const serverOptions = {
@@ -50,11 +63,8 @@ export default defineConfig(({ mode }) => {
     port: previewPort,
     strictPort: true,
     proxy: {
-      '/api/': {
-        target: `http://127.0.0.1:${apiPort}`,
-        ws: true,
-        rewrite: (path: string) => path.slice('/api'.length),
-      },
+      ...buildProxy('/api', apiPort),
+      ...(productionApiPort && buildProxy('/production-api', Number(productionApiPort))),
     },
   };
   return {

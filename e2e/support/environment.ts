@@ -2,9 +2,10 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join, resolve } from 'node:path';
 
-/** The tests use this port and the three after it. */
+/** The tests use this port and the two after it. */
 export const apiPort = Number(process.env.E2E_PORT ?? 18080);
-const previewPort = apiPort + 1;
+export const previewPort = apiPort + 1;
+export const productionApiPort = apiPort + 2;
 export const repositoryRoot = resolve(__dirname, '../..');
 
 export const apiUrl = `http://127.0.0.1:${apiPort}`;
@@ -62,7 +63,11 @@ export const baseConfig: PlaywrightTestConfig = {
       command:
         'vite build --config dev/preview/vite.config.mts --logLevel error && vite preview --config dev/preview/vite.config.mts --logLevel silent',
       cwd: repositoryRoot,
-      env: { API_PORT: String(apiPort), PREVIEW_PORT: String(previewPort) },
+      env: {
+        API_PORT: String(apiPort),
+        PREVIEW_PORT: String(previewPort),
+        PRODUCTION_API_PORT: String(productionApiPort),
+      },
       url: previewUrl,
       timeout: 300_000,
     },

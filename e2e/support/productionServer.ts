@@ -1,19 +1,16 @@
 import { expect } from '@playwright/test';
-import { execFileSync, spawn, type StdioOptions } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, openSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { apiPort, buildDatabaseUrl, repositoryRoot } from './environment';
+import { buildDatabaseUrl, previewPort, productionApiPort, repositoryRoot } from './environment';
 
-const serverPort = apiPort + 2;
-const previewPort = apiPort + 3;
-
-export const productionPreviewUrl = `http://127.0.0.1:${previewPort}`;
+export const productionPreviewUrl = `http://production.localhost:${previewPort}`;
 
 /**
- * Deploys the shipped binary outside the checkout, on an empty database, with one admin. The output
- * of the server and of its preview goes to `logPath`.
+ * Deploys the shipped binary outside the checkout, on an empty database, with one admin. The
+ * server's output goes to `logPath`.
  */
 export async function startProductionServer(
   admin: { email: string; password: string },
@@ -23,17 +20,15 @@ export async function startProductionServer(
   const binaryPath = join(directory, 'brewerycheck');
   const env = {
     ...process.env,
-    DATABASE_URL: buildDatabaseUrl(serverPort),
+    DATABASE_URL: buildDatabaseUrl(productionApiPort),
     // Without a test Redis the socket file is missing, and the server runs as during an outage.
     REDIS_URL: process.env.TEST_REDIS_URL ?? `unix://${directory}/redis.sock`,
     JWT_SECRET: randomUUID(),
-    LISTEN_ADDRESS: `127.0.0.1:${serverPort}`,
-    PUBLIC_URL: `http://127.0.0.1:${serverPort}`,
+    LISTEN_ADDRESS: `127.0.0.1:${productionApiPort}`,
+    PUBLIC_URL: `http://127.0.0.1:${productionApiPort}`,
     MEDIA_DIRECTORY: join(directory, 'media'),
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'passport@example.com',
-    API_PORT: String(serverPort),
-    PREVIEW_PORT: String(previewPort),
   };
   const inRepository = { cwd: repositoryRoot, env };
   const inDeployment = { cwd: directory, env };
@@ -50,23 +45,19 @@ export async function startProductionServer(
   });
 
   const logFile = openSync(logPath, 'w');
-  const stdio: StdioOptions = ['ignore', logFile, logFile];
-  const processes = [
-    spawn(binaryPath, ['serve'], { ...inDeployment, stdio }),
-    spawn('node_modules/.bin/vite', ['preview', '--config', 'dev/preview/vite.config.mts'], {
-      ...inRepository,
-      stdio,
-    }),
-  ];
+  const server = spawn(binaryPath, ['serve'], {
+    ...inDeployment,
+    stdio: ['ignore', logFile, logFile],
+  });
   process.once('exit', stopServer);
 
   function stopServer() {
-    processes.forEach(child => child.kill());
+    server.kill();
     rmSync(directory, { recursive: true, force: true });
   }
 
   await expect(async () => {
-    expect((await fetch(`${productionPreviewUrl}/api/readyz`)).status).toBe(204);
+    expect((await fetch(`${env.PUBLIC_URL}/readyz`)).status).toBe(204);
   }).toPass({ timeout: 60_000 });
   return stopServer;
 }
