@@ -34,7 +34,7 @@ export function BreweryField<Values extends FieldValues>({
   const { field, fieldState } = useController({
     control: form.control,
     name,
-    rules: { required: !fieldProps.isOptional && t('breweryPicker.placeholder') },
+    rules: { required: !fieldProps.isOptional && t('validation.required') },
   });
   const selectedBrewery = useBreweriesById().get(field.value);
   const breweryName = selectedBrewery?.name ?? t('breweryPicker.formerMember');

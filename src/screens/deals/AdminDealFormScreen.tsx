@@ -41,7 +41,7 @@ export function AdminDealFormScreen({ route }: RouteProps<'AdminDealForm'>) {
       title={t(deal ? 'admin.edit' : 'admin.create')}
       saveLabel={t('admin.save')}
       submission={submission}
-      fieldError={errors.breweryId?.message ?? errors.endsAt?.message}
+      fieldError={errors.breweryId && t('admin.breweryRequired')}
       archiving={
         deal && {
           entityName: deal.title,
