@@ -96,7 +96,7 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', marginTop: spacing.lg },
+  hero: { alignItems: 'center', marginTop: spacing.sm },
   links: { margin: -spacing.sm },
   registerButton: { marginTop: 'auto', marginBottom: -spacing.md },
 });
