@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join, resolve } from 'node:path';
 
 /** The tests use this port and the two after it. */
-export const apiPort = Number(process.env.E2E_PORT ?? 18080);
+const apiPort = Number(process.env.E2E_PORT ?? 18080);
 export const previewPort = apiPort + 1;
 export const productionApiPort = apiPort + 2;
 export const repositoryRoot = resolve(__dirname, '../..');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { constraints } from '../../lib/api/generated/constraints';
 import { useAdjustPointsMutation, type User } from '../../lib/api/generated/endpoints';
 import { useServices } from '../../services/ServicesContext';
@@ -23,6 +24,7 @@ export function AdjustPointsSheet({ user, onClose }: { user: User; onClose(): vo
   const [direction, setDirection] = useState<(typeof directions)[number]>('add');
   const [adjustPoints] = useAdjustPointsMutation();
   const form = useForm({ defaultValues: { delta: '', note: '' } });
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   const submission = useFormSubmit(form, async values => {
     const delta = direction === 'add' ? Number(values.delta) : -Number(values.delta);
@@ -35,7 +37,7 @@ export function AdjustPointsSheet({ user, onClose }: { user: User; onClose(): vo
   return (
     <Sheet
       title={t('adjustment.title')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<FormFooter submission={submission} label={t('adjustment.save')} />}
     >
       <SegmentedControl

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { constraints } from '../../lib/api/generated/constraints';
 import {
   useShipOrderMutation,
@@ -21,6 +22,7 @@ export function ShipOrderSheet({ order, onClose }: { order: PrizeOrder; onClose(
   const showToast = useToast();
   const [shipOrder] = useShipOrderMutation();
   const form = useForm<Shipment>({ defaultValues: { trackingNumber: order.trackingNumber ?? '' } });
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
   const isPending = order.status === 'pending';
 
   const submission = useFormSubmit(form, async shipment => {
@@ -32,7 +34,7 @@ export function ShipOrderSheet({ order, onClose }: { order: PrizeOrder; onClose(
   return (
     <Sheet
       title={t(isPending ? 'queue.shipTitle' : 'queue.editTracking')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <FormFooter
           submission={submission}

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useRequireConnection } from '../../hooks/useRequireConnection';
 import { useTrailEdits } from '../../hooks/useTrailEdits';
 import type { Trail } from '../../lib/api/generated/endpoints';
@@ -17,13 +17,12 @@ interface RenameTrailSheetProps {
 
 export function RenameTrailSheet({ list, trail, onClose }: RenameTrailSheetProps) {
   const { t } = useTranslation(['trails', 'common']);
-  const confirmDiscard = useConfirmDiscard();
   const requireConnection = useRequireConnection();
   const { editTrail } = useTrailEdits(list);
   const form = useForm<TrailFormValues>({
     defaultValues: { name: trail.name, description: trail.description },
   });
-  const { isDirty } = form.formState;
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   const saveValues = form.handleSubmit(({ name, description }) => {
     if (requireConnection()) {
@@ -32,16 +31,10 @@ export function RenameTrailSheet({ list, trail, onClose }: RenameTrailSheetProps
     }
   });
 
-  async function discardValues() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       title={t(`rename.${list}`)}
-      onClose={discardValues}
+      onClose={requestClose}
       footer={<Button label={t('common:actions.save')} onPress={saveValues} />}
     >
       <TrailFields form={form} list={list} />

@@ -28,6 +28,15 @@ describe('people', () => {
     await fillField('Reason', 'Duplicate award');
   }
 
+  it('asks before discarding a typed adjustment', async () => {
+    await openPerson();
+    await fillAdjustment();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('finds a user by name', async () => {
     const { app } = await launchWithVisitor();
     await app.openScreen('AdminPeople');
