@@ -8,7 +8,7 @@ export async function launchAtSignIn(app: PreviewApp) {
   await app.getButton('Yes, I’m 21 or older').click();
 }
 
-export function createCredentials() {
+export function createCredentials(): { email: string; password: string } {
   return { email: `${randomUUID()}@example.com`, password: randomUUID() };
 }
 
