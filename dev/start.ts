@@ -1,6 +1,6 @@
 // Starts the server, Metro and the browser preview. When one exits, the others are stopped.
 import concurrently from 'concurrently';
-import { apiPort, metroPort, previewPort } from './ports';
+import { apiPort, metroPort, previewPort } from './ports.mts';
 
 console.log(`Preview      http://localhost:${previewPort}
 API          http://localhost:${apiPort}

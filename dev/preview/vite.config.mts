@@ -1,7 +1,7 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
-import { apiPort, previewPort } from '../ports.ts';
+import { apiPort, previewPort } from '../ports.mts';
 
 // Libraries ship their browser implementations as .web.* files. The app has none.
 const extensions = [
