@@ -2,9 +2,9 @@ package database
 
 import (
 	"context"
-	"database/sql/driver"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 )
@@ -17,14 +17,21 @@ func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	return nil
 }
 
-// binaryUUIDCodec gives uuid.UUID's Scan the 16 bytes. pgx would format them as text to be parsed again.
+// binaryUUIDCodec copies the 16 bytes into a uuid.UUID. pgx would format them as text to be parsed again.
 type binaryUUIDCodec struct {
 	pgtype.UUIDCodec
 }
 
-func (c binaryUUIDCodec) DecodeDatabaseSQLValue(types *pgtype.Map, oid uint32, format int16, source []byte) (driver.Value, error) {
-	if format == pgtype.BinaryFormatCode && source != nil {
-		return source, nil
+func (c binaryUUIDCodec) PlanScan(types *pgtype.Map, oid uint32, format int16, target any) pgtype.ScanPlan {
+	if _, isUUID := target.(*uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return binaryUUIDScanPlan{}
 	}
-	return c.UUIDCodec.DecodeDatabaseSQLValue(types, oid, format, source)
+	return c.UUIDCodec.PlanScan(types, oid, format, target)
+}
+
+type binaryUUIDScanPlan struct{}
+
+// Scan fails on NULL, whose source is empty.
+func (binaryUUIDScanPlan) Scan(source []byte, target any) error {
+	return target.(*uuid.UUID).UnmarshalBinary(source)
 }
