@@ -49,11 +49,11 @@ SELECT lpad(to_hex(row_number() OVER ()), 32, '0')::uuid, awards.* FROM (
 
 INSERT INTO leaderboard_scores
 SELECT user_id, period, sum(delta), max(created_at), true
-FROM points_ledger, unnest(ARRAY['all', to_char(created_at AT TIME ZONE 'America/Chicago', 'YYYY-MM')]) AS period
+FROM points_ledger, unnest(ARRAY[0, to_char(created_at AT TIME ZONE 'America/Chicago', 'YYYYMM')::int]) AS period
 GROUP BY user_id, period;
 
 UPDATE users SET points_balance = points, points_lifetime = points
-FROM leaderboard_scores WHERE user_id = users.id AND period = 'all';
+FROM leaderboard_scores WHERE user_id = users.id AND period = 0;
 
 -- A user's session, upload and trail have the user's ID, and the refresh token is that ID's text.
 INSERT INTO sessions (id, user_id, issued_token_hash, expires_at)

@@ -19,7 +19,7 @@ func TestCreateCheckIn_AwardsAStampWithALedgerRowAndBothScores(t *testing.T) {
 	assert.True(t, outcome.CheckIn.IsNewStamp)
 	assert.Equal(t, 10, outcome.PointsBalance)
 	assert.Equal(t, "stamp 10", apptest.QueryValue[string](env, "SELECT reason || ' ' || delta FROM points_ledger"))
-	assert.Equal(t, []string{"2027-01 10", "all 10"},
+	assert.Equal(t, []string{"0 10", "202701 10"},
 		apptest.QueryValue[[]string](env, "SELECT array_agg(period || ' ' || points ORDER BY period) FROM leaderboard_scores"))
 }
 

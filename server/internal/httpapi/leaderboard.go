@@ -42,7 +42,7 @@ func (s *server) GetLeaderboard(ctx context.Context, request api.GetLeaderboardR
 	return leaderboard, err
 }
 
-func (s *server) loadOwnRank(ctx context.Context, userID uuid.UUID, period string) (api.OwnRank, error) {
+func (s *server) loadOwnRank(ctx context.Context, userID uuid.UUID, period int) (api.OwnRank, error) {
 	score, err := s.DB.GetOwnScore(ctx, sqlcgen.GetOwnScoreParams{UserID: userID, Period: period})
 	if err != nil {
 		return api.OwnRank{}, err

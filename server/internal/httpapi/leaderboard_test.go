@@ -129,7 +129,7 @@ func TestGetLeaderboard_RanksAUserBelowTheTop100Exactly(t *testing.T) {
 			RETURNING id, created_at, referral_code::int AS number
 		)
 		INSERT INTO leaderboard_scores (user_id, period, points, reached_at, is_visible)
-		SELECT id, 'all', CASE WHEN number <= 110 THEN 20 ELSE 10 END, created_at + (number - 115.5) * interval '1 minute', number > 10
+		SELECT id, 0, CASE WHEN number <= 110 THEN 20 ELSE 10 END, created_at + (number - 115.5) * interval '1 minute', number > 10
 		FROM created`, apptest.StartTime)
 
 	leaderboard := getLeaderboard(visitor, "all")

@@ -19,7 +19,7 @@ const (
 	ReferralPoints = 20
 
 	// AllTimePeriod is the leaderboard period that never ends.
-	AllTimePeriod = "all"
+	AllTimePeriod = 0
 )
 
 // Entry is one change to a user's points.
@@ -66,9 +66,10 @@ func SyncVisibility(ctx context.Context, tx *database.Tx, userID uuid.UUID) erro
 	return nil
 }
 
-// GetMonthPeriod returns the leaderboard month that contains instant.
-func GetMonthPeriod(instant time.Time) string {
-	return instant.In(clock.CentralTime).Format("2006-01")
+// GetMonthPeriod returns the leaderboard month that contains instant, as YYYYMM.
+func GetMonthPeriod(instant time.Time) int {
+	year, month, _ := instant.In(clock.CentralTime).Date()
+	return year*100 + int(month)
 }
 
 // getEarnedPoints returns the part of entry that counts toward ranks and the lifetime total.

@@ -12,7 +12,7 @@ FROM users LEFT JOIN leaderboard_scores AS scores ON scores.user_id = users.id A
 WHERE users.id = @user_id;
 
 -- name: CountScoresAhead :one
--- Two counts, because each is one range of leaderboard_scores_rank_index and their OR is not.
+-- Two counts, because each is one index range and their OR is not.
 SELECT ((
     SELECT count(*) FROM leaderboard_scores AS higher
     WHERE higher.period = @period AND higher.is_visible AND higher.points > @points

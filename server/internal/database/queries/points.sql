@@ -7,7 +7,7 @@ WITH entry AS (
     INSERT INTO leaderboard_scores (user_id, period, points, reached_at, is_visible)
     SELECT users.id, period, @earned_points::int, @created_at::timestamptz,
            users.show_on_leaderboard AND NOT users.is_excluded_from_leaderboard
-    FROM users, unnest(ARRAY['all', @month_period::text]) AS period
+    FROM users, unnest(ARRAY[0, @month_period::int]) AS period
     WHERE users.id = @user_id::uuid AND @earned_points::int > 0
     ON CONFLICT (user_id, period) DO UPDATE
     SET points = leaderboard_scores.points + excluded.points,
