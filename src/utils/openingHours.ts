@@ -1,7 +1,7 @@
 // Hours are wall clock times, so they are compared as minutes since Monday 00:00 in the brewery's
 // zone. A clock change then needs no special case.
 import type { TimeZone, WeeklyHours } from '../lib/api/generated/endpoints';
-import { millisecondsPerMinute, toUtcDate, toWallClock } from './timeZone';
+import { getOffsetMinutes, millisecondsPerMinute } from './timeZone';
 
 export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof weekdays)[number];
@@ -21,20 +21,10 @@ interface Interval {
   end: number;
 }
 
-const latestResultsByZone = new Map<TimeZone, { epochMinute: number; minuteOfWeek: number }>();
-
-/** Caches the result per zone, because a list asks once for each brewery. */
 export function getMinuteOfWeek(nowMs: number, timeZone: TimeZone): number {
-  const epochMinute = Math.floor(nowMs / millisecondsPerMinute);
-  const latestResult = latestResultsByZone.get(timeZone);
-  if (latestResult?.epochMinute === epochMinute) {
-    return latestResult.minuteOfWeek;
-  }
-  const time = toWallClock(nowMs, timeZone);
-  const daysSinceMonday = (toUtcDate(time).getUTCDay() + 6) % 7;
-  const minuteOfWeek = daysSinceMonday * minutesPerDay + time.hour * 60 + time.minute;
-  latestResultsByZone.set(timeZone, { epochMinute, minuteOfWeek });
-  return minuteOfWeek;
+  const localTime = new Date(nowMs + getOffsetMinutes(nowMs, timeZone) * millisecondsPerMinute);
+  const daysSinceMonday = (localTime.getUTCDay() + 6) % 7;
+  return daysSinceMonday * minutesPerDay + localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
 }
 
 export function getWeekday(minuteOfWeek: number): Weekday {

@@ -63,7 +63,21 @@ export function toUtcDate({ year, month, day, hour, minute }: WallClockTime): Da
   return new Date(Date.UTC(year, month - 1, day, hour, minute));
 }
 
+const latestOffsetsByZone = new Map<string, { utcMinutes: number; offsetMinutes: number }>();
+
+/** Keeps each zone's latest result, because a list asks about the same minute for every row. */
 export function getOffsetMinutes(instant: Instant, timeZone?: string): number {
-  const utcMinutes = Math.floor(new Date(instant).getTime() / millisecondsPerMinute);
-  return toUtcDate(toWallClock(instant, timeZone)).getTime() / millisecondsPerMinute - utcMinutes;
+  const date = new Date(instant);
+  if (!timeZone) {
+    return -date.getTimezoneOffset();
+  }
+  const utcMinutes = Math.floor(date.getTime() / millisecondsPerMinute);
+  const latestOffset = latestOffsetsByZone.get(timeZone);
+  if (latestOffset?.utcMinutes === utcMinutes) {
+    return latestOffset.offsetMinutes;
+  }
+  const localMinutes = toUtcDate(toWallClock(date, timeZone)).getTime() / millisecondsPerMinute;
+  const offsetMinutes = localMinutes - utcMinutes;
+  latestOffsetsByZone.set(timeZone, { utcMinutes, offsetMinutes });
+  return offsetMinutes;
 }

@@ -6,7 +6,7 @@ import type { TimeZone } from '../../lib/api/generated/endpoints';
 import { useTheme } from '../../styles/theme';
 import { headingFontFamily } from '../../styles/typography';
 import { formatDate } from '../../utils/dateFormat';
-import { getMotif } from './motifs';
+import { Motif } from './Motif';
 import { pickById } from './pickById';
 import { buildArcPath, buildPolygonPath, buildScallopedPath, centeredViewBox } from './shapes';
 import { fitTextToArc, letterSpacingEm, shortenBreweryName } from './stampText';
@@ -68,7 +68,6 @@ export const StampArtwork = memo(
   ({ breweryId, name, city, stampedAt, timeZone, size }: StampArtworkProps) => {
     const { t } = useTranslation();
     const color = pickById(breweryId, 'color', useTheme().stampColors);
-    const Motif = getMotif(breweryId);
     const rotate = `${pickById(breweryId, 'tilt', tiltsInDegrees)}deg`;
     const motifOffset = stampedAt ? size * 0.13 : 0;
     return (
@@ -95,7 +94,7 @@ export const StampArtwork = memo(
           </G>
         </Svg>
         <View style={[StyleSheet.absoluteFill, styles.motif, { paddingBottom: motifOffset }]}>
-          <Motif size={size * (stampedAt ? 0.24 : 0.3)} color={color} strokeWidth={1.75} />
+          <Motif breweryId={breweryId} size={size * (stampedAt ? 0.24 : 0.3)} color={color} />
         </View>
       </View>
     );

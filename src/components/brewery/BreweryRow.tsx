@@ -3,7 +3,7 @@ import type { Brewery } from '../../lib/api/generated/endpoints';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { formatDistance } from '../../utils/distance';
 import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Layout';
+import { layoutStyles } from '../common/Layout';
 import { Surface } from '../common/Surface';
 import { BrewerySummary } from './BrewerySummary';
 
@@ -20,14 +20,13 @@ export const BreweryRow = memo(({ brewery, distanceMeters }: BreweryRowProps) =>
       padding="md"
       testID="discover-brewery-row"
       onPress={() => navigation.navigate('BreweryDetail', { breweryId: brewery.id })}
+      style={layoutStyles.row}
     >
-      <Row gap="md">
-        <IconTile id={brewery.id} photoUrl={brewery.photoUrl} />
-        <BrewerySummary
-          brewery={brewery}
-          distanceText={distanceMeters === undefined ? undefined : formatDistance(distanceMeters)}
-        />
-      </Row>
+      <IconTile id={brewery.id} photoUrl={brewery.photoUrl} />
+      <BrewerySummary
+        brewery={brewery}
+        distanceText={distanceMeters === undefined ? undefined : formatDistance(distanceMeters)}
+      />
     </Surface>
   );
 });

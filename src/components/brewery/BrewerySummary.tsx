@@ -16,13 +16,13 @@ interface BrewerySummaryProps {
   distanceText?: string;
 }
 
-/** The text and marks of a brewery's list row. */
+/** The text and marks of a brewery's list row. Its parent lays them out horizontally. */
 export function BrewerySummary({ brewery, distanceText }: BrewerySummaryProps) {
   const { t } = useTranslation('brewery');
   const isStamped = useStampsByBreweryId().has(brewery.id);
   const hasDeal = useDealBreweryIds().has(brewery.id);
   return (
-    <Row fill>
+    <>
       <Column fill gap="xxs">
         <AppText variant="bodyStrong">{brewery.name}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -34,6 +34,6 @@ export function BrewerySummary({ brewery, distanceText }: BrewerySummaryProps) {
         </Row>
       </Column>
       {isStamped && <StampedMark />}
-    </Row>
+    </>
   );
 }

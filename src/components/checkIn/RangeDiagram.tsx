@@ -4,8 +4,7 @@ import type { Brewery } from '../../lib/api/generated/endpoints';
 import type { PositionFix } from '../../services/locationServices';
 import { useTheme } from '../../styles/theme';
 import { measureMeters } from '../../utils/distance';
-import { getMotif } from '../artwork/motifs';
-import { Icon } from '../common/Icon';
+import { Motif } from '../artwork/Motif';
 
 interface RangeDiagramProps {
   brewery: Brewery;
@@ -49,7 +48,7 @@ export function RangeDiagram({ brewery, fix, maxDistanceM }: RangeDiagramProps) 
         <Circle r={25} fill={colors.primary} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.motif]}>
-        <Icon icon={getMotif(brewery.id)} size={size * 0.15} color="onPrimary" />
+        <Motif breweryId={brewery.id} size={size * 0.15} color={colors.onPrimary} strokeWidth={2} />
       </View>
       {fix && (
         <Svg width={size} height={size} viewBox="-100 -100 200 200" style={StyleSheet.absoluteFill}>

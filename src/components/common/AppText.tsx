@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../styles/colors';
-import { useTheme } from '../../styles/theme';
+import { createStylesByName } from '../../styles/createStylesByName';
+import { defineStyles } from '../../styles/theme';
 import { textVariants, type TextVariant } from '../../styles/typography';
 
 interface AppTextProps extends TextProps {
@@ -20,13 +21,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const variantStyle = textVariants[variant];
   return (
     <Text
       maxFontSizeMultiplier={Math.max(maxScaledFontSize / variantStyle.fontSize, minScaleLimit)}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      style={[variantStyle, colorStyles[color], align && { textAlign: align }, style]}
       {...textProps}
     />
   );
 }
+
+const useColorStyles = defineStyles(({ colors }) =>
+  createStylesByName(colors, color => ({ color })),
+);

@@ -1,8 +1,8 @@
 import { toTint } from '../../styles/colors';
 import { radii } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { Motif } from '../artwork/Motif';
 import { pickById } from '../artwork/pickById';
-import { getMotif } from '../artwork/motifs';
 import type { IconComponent } from './Icon';
 import { RemoteImage } from './RemoteImage';
 
@@ -15,10 +15,10 @@ interface IconTileProps {
 }
 
 /** The thumbnail of a list row. */
-export function IconTile({ id, icon, photoUrl, size = 60 }: IconTileProps) {
+export function IconTile({ id, icon: Glyph, photoUrl, size = 60 }: IconTileProps) {
   const { stampColors } = useTheme();
   const color = pickById(id, 'color', stampColors);
-  const Glyph = icon ?? getMotif(id);
+  const glyphProps = { size: size / 2, color, strokeWidth: 1.75 };
   return (
     <RemoteImage
       url={photoUrl}
@@ -29,7 +29,7 @@ export function IconTile({ id, icon, photoUrl, size = 60 }: IconTileProps) {
         borderRadius: radii.input,
         backgroundColor: toTint(color),
       }}
-      fallback={<Glyph size={size / 2} color={color} strokeWidth={1.75} />}
+      fallback={Glyph ? <Glyph {...glyphProps} /> : <Motif breweryId={id} {...glyphProps} />}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { createStylesByName } from '../../styles/createStylesByName';
 import { spacing, type SpacingName } from '../../styles/metrics';
 
 interface LayoutProps extends ViewProps {
@@ -10,34 +11,34 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, fill, style, ...viewProps }: LayoutProps) {
-  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && layoutStyles.fill, style]} {...viewProps} />;
+  const layout = [
+    gapStyles[gap],
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    fill && layoutStyles.fill,
+  ];
+  return <View style={[layout, style]} {...viewProps} />;
 }
 
 export function Row({
   gap = 'sm',
-  align = 'center',
+  align,
   wrap,
   style,
   ...layoutProps
 }: LayoutProps & { wrap?: boolean }) {
-  return (
-    <Column
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
-      {...layoutProps}
-    />
-  );
+  const layout = [layoutStyles.row, align && { alignItems: align }, wrap && styles.wrap];
+  return <Column gap={gap} style={[layout, style]} {...layoutProps} />;
 }
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  /** Makes a container its own `Row`, which saves a view in each row of a long list. */
+  row: { flexDirection: 'row', alignItems: 'center' },
   /** Lets text in a row wrap instead of overflowing. */
   shrink: { flexShrink: 1 },
 });
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
-});
+const gapStyles = createStylesByName(spacing, gap => ({ gap }));
+
+const styles = StyleSheet.create({ wrap: { flexWrap: 'wrap' } });

@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -40,12 +45,16 @@ export function QueryList<Item extends { id: string }>({
   ...listProps
 }: QueryListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>,
+    [renderItem],
+  );
   return (
     <View style={styles.container}>
       <FlashList
         data={query.data === undefined ? [] : items}
         keyExtractor={item => item.id}
-        renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+        renderItem={renderRow}
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
         ListEmptyComponent={
           <QueryBoundary query={query} skeleton={skeleton}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { toneColors, type Tone } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
@@ -13,7 +14,7 @@ interface TagProps {
 }
 
 /** A small status pill. Put it in a `Row`, or it stretches. */
-export function Tag({ label, tone = 'points', icon }: TagProps) {
+export const Tag = memo(({ label, tone = 'points', icon }: TagProps) => {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
@@ -24,7 +25,7 @@ export function Tag({ label, tone = 'points', icon }: TagProps) {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

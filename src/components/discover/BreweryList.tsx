@@ -31,6 +31,7 @@ function renderMatch({ brewery, distanceMeters }: BreweryMatch) {
 
 export function BreweryList(props: BreweryListProps) {
   const { query, matches, unlistedHoursCount, criteria, origin } = props;
+  const hasSearchText = criteria.text !== '';
   const listRef = useRef<FlashListRef<BreweryMatch>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -48,10 +49,14 @@ export function BreweryList(props: BreweryListProps) {
         query.data && (
           <>
             <OfflineBanner />
-            {origin.fix && criteria.text === '' && (
-              <NearbyCheckIns directory={query.data} position={origin.fix} />
+            {origin.fix && (
+              <NearbyCheckIns
+                directory={query.data}
+                position={origin.fix}
+                isHidden={hasSearchText}
+              />
             )}
-            {criteria.text === '' && <LocationPrompt origin={origin} />}
+            {!hasSearchText && <LocationPrompt origin={origin} />}
             <UnlistedHoursBanner count={unlistedHoursCount} />
             {matches.length > 0 && <SortSummary origin={origin} matchCount={matches.length} />}
           </>

@@ -22,10 +22,12 @@ import { Surface } from '../common/Surface';
 interface NearbyCheckInsProps {
   directory: BreweryDirectory;
   position: Position;
+  /** Unlike unmounting, hiding keeps the result of measuring the whole directory. */
+  isHidden: boolean;
 }
 
 /** A "You're here" card for each brewery within check-in range of `position`, nearest first. */
-export function NearbyCheckIns({ directory, position }: NearbyCheckInsProps) {
+export function NearbyCheckIns({ directory, position, isHidden }: NearbyCheckInsProps) {
   const { maxDistanceM, intervalHours } = directory.checkInRules;
   const breweries = useMemo(
     () =>
@@ -34,6 +36,9 @@ export function NearbyCheckIns({ directory, position }: NearbyCheckInsProps) {
         .sort((first, second) => measureMeters(position, first) - measureMeters(position, second)),
     [directory.items, position, maxDistanceM],
   );
+  if (isHidden) {
+    return null;
+  }
   return breweries.map(brewery => (
     <NearbyCard key={brewery.id} brewery={brewery} intervalHours={intervalHours} />
   ));

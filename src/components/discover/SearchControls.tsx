@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { memo, useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SearchOrigin } from '../../hooks/useSearchOrigin';
 import { spacing } from '../../styles/metrics';
@@ -40,7 +40,7 @@ export function SearchControls({ criteria, origin, onChange }: SearchControlsPro
   );
 }
 
-function OriginField({ origin }: { origin: SearchOrigin }) {
+const OriginField = memo(({ origin }: { origin: SearchOrigin }) => {
   const { t } = useTranslation(['discover', 'common']);
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
@@ -75,7 +75,7 @@ function OriginField({ origin }: { origin: SearchOrigin }) {
       )}
     </>
   );
-}
+});
 
 const useStyles = defineStyles(({ colors }) => ({
   originBox: {

@@ -8,7 +8,7 @@ import { formatMiles, metersPerMile } from '../../utils/distance';
 import { joinDetails } from '../../utils/text';
 import { BrewerySummary } from '../brewery/BrewerySummary';
 import { Icon } from '../common/Icon';
-import { Row } from '../common/Layout';
+import { layoutStyles } from '../common/Layout';
 import { Surface } from '../common/Surface';
 
 interface TripStopRowProps {
@@ -26,22 +26,20 @@ export function TripStopRow({ stop, isSelected, onToggle }: TripStopRowProps) {
       aria-checked={isSelected}
       padding="md"
       onPress={onToggle}
-      style={isSelected && styles.selected}
+      style={[layoutStyles.row, isSelected && styles.selected]}
     >
-      <Row gap="md">
-        <Icon
-          icon={isSelected ? SquareCheck : Square}
-          size={24}
-          color={isSelected ? 'primary' : 'inputBorder'}
-        />
-        <BrewerySummary
-          brewery={stop.item}
-          distanceText={joinDetails(
-            t('trip.progress', { mile: Math.round(stop.progressMeters / metersPerMile) }),
-            t('trip.offset', { distance: formatMiles(stop.offsetMeters) }),
-          )}
-        />
-      </Row>
+      <Icon
+        icon={isSelected ? SquareCheck : Square}
+        size={24}
+        color={isSelected ? 'primary' : 'inputBorder'}
+      />
+      <BrewerySummary
+        brewery={stop.item}
+        distanceText={joinDetails(
+          t('trip.progress', { mile: Math.round(stop.progressMeters / metersPerMile) }),
+          t('trip.offset', { distance: formatMiles(stop.offsetMeters) }),
+        )}
+      />
     </Surface>
   );
 }
