@@ -6,6 +6,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import type { TrailStop } from '../../lib/api/generated/endpoints';
@@ -18,18 +19,32 @@ import { RemoveStopButton, StopRow } from './StopRow';
 interface EditableStopRowProps {
   stops: TrailStop[];
   index: number;
+  isTouching: SharedValue<boolean>;
   onMove(fromIndex: number, toIndex: number): void;
   onRemove(index: number): void;
 }
 
 /** A cell of a `ReorderableList`. It also moves through its menu and by screen-reader actions. */
-export function EditableStopRow({ stops, index, onMove, onRemove }: EditableStopRowProps) {
+export function EditableStopRow({
+  stops,
+  index,
+  isTouching,
+  onMove,
+  onRemove,
+}: EditableStopRowProps) {
   const { t } = useTranslation('trails');
   const navigation = useAppNavigation();
   const { openDirections } = useExternalLinks();
-  const startDrag = useReorderableDrag();
+  const dragCell = useReorderableDrag();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const stop = stops[index];
+
+  // A press can reach JavaScript after its touch has ended. The list would never end that drag.
+  function startDrag() {
+    if (isTouching.get()) {
+      dragCell();
+    }
+  }
 
   const moveActions = [
     { name: 'moveUp', label: t('stop.moveUp'), icon: ArrowUp, toIndex: index - 1 },

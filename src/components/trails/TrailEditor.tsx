@@ -1,8 +1,7 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import type { Trail } from '../../lib/api/generated/endpoints';
 import type { EditableTrailList } from '../../store/trailEditsSlice';
@@ -17,6 +16,7 @@ import { EditableStopRow } from './EditableStopRow';
 import { TrailMenu } from './TrailMenu';
 import { TrailOverview } from './TrailOverview';
 import { TrailArtwork } from './TrailArtwork';
+import { useDragGesture } from './useDragGesture';
 import { useStopActions } from './useStopActions';
 
 interface TrailEditorProps {
@@ -28,16 +28,12 @@ interface TrailEditorProps {
 
 /** The first stop is fixed, so fewer stops have only one order. */
 const minStopCountToShorten = 3;
-const dragActivationPixels = 8;
 
 /** The screen of a user's own trail, and of a featured trail for an admin. */
 export function TrailEditor({ list, trail, children }: TrailEditorProps) {
   const { t } = useTranslation('trails');
   const { addStop, removeStop, moveStop, shortenTrail } = useStopActions(list, trail);
-  // A vertical-only drag leaves the horizontal back swipe to the navigator.
-  const [dragGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-dragActivationPixels, dragActivationPixels]),
-  );
+  const { dragGesture, isTouching } = useDragGesture();
   const { stops } = trail;
 
   return (
@@ -65,7 +61,13 @@ export function TrailEditor({ list, trail, children }: TrailEditorProps) {
         data={stops}
         keyExtractor={stop => stop.breweryId}
         renderItem={({ index }) => (
-          <EditableStopRow stops={stops} index={index} onMove={moveStop} onRemove={removeStop} />
+          <EditableStopRow
+            stops={stops}
+            index={index}
+            isTouching={isTouching}
+            onMove={moveStop}
+            onRemove={removeStop}
+          />
         )}
         onReorder={({ from, to }) => moveStop(from, to)}
         panGesture={dragGesture}

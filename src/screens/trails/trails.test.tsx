@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { buildBrewery } from '../../../dev/fakes/api/coreRecords';
 import { Refusal } from '../../../dev/fakes/api/handlerTypes';
 import {
@@ -159,6 +160,16 @@ describe('trail editor', () => {
     await advanceTime();
 
     expect(listPinNames()).toEqual([bayou, pecan, grackle]);
+  });
+
+  it('keeps the list scrollable when a press on a drag handle arrives after its touch', async () => {
+    const setNativeProps = jest.spyOn(FlatList.prototype, 'setNativeProps');
+    await openTrail();
+
+    fireEvent(screen.getAllByTestId('trail-drag-handle')[0], 'pressIn');
+    await advanceTime(100);
+
+    expect(setNativeProps).not.toHaveBeenCalledWith({ scrollEnabled: false });
   });
 
   it('opens directions to a stop', async () => {
