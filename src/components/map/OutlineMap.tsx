@@ -19,7 +19,7 @@ export function OutlineMap(props: MapProps) {
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size>();
   const size = measuredSize ?? windowSize;
-  const mapCamera = useMapCamera(props.focusBounds, size, props.onViewportChange);
+  const mapCamera = useMapCamera(props, size);
   const { moveGesture, tapGesture, zoomIn, zoomOut } = useMapGestures(mapCamera, size, props);
   const { liveCamera, drawnCamera } = mapCamera;
   const nearbyPins = pins.filter(pin =>

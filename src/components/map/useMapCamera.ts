@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { MapBounds } from '../../utils/mapBounds';
-import { fitCamera, getVisibleBounds, toPixelOffset, type Camera, type Size } from './camera';
+import type { MapProps } from '../../services/nativeViews';
+import { getVisibleBounds, toPixelOffset, type Camera, type Size } from './camera';
+import { getFocusCamera } from './focusCamera';
 
 /** How far the drawing extends beyond each edge of the view, in pixels. */
 export const overscanPixels = 120;
 
-const focusPaddingPixels = 32;
 const moveDurationMs = 260;
 const maxScaleDrift = 1.4;
 
@@ -26,18 +26,15 @@ function needsRedraw(camera: Camera, drawnCamera: Camera): boolean {
  * that the SVG is drawn for: it catches up when a move ends or would outrun the drawing.
  */
 export function useMapCamera(
-  focusBounds: MapBounds,
+  { focusBounds, isInteractive = false, onViewportChange }: MapProps,
   size: Size,
-  onViewportChange?: (bounds: MapBounds) => void,
 ) {
-  const [settledCamera, setSettledCamera] = useState(getFocusCamera);
+  const [settledCamera, setSettledCamera] = useState(() =>
+    getFocusCamera(focusBounds, size, isInteractive),
+  );
   const [drawnCamera, setDrawnCamera] = useState(settledCamera);
   const liveCamera = useSharedValue(settledCamera);
   const isMovedByUser = useSharedValue(false);
-
-  function getFocusCamera() {
-    return fitCamera(focusBounds, size, focusPaddingPixels);
-  }
 
   function settleCamera(camera: Camera) {
     setDrawnCamera(camera);
@@ -64,7 +61,7 @@ export function useMapCamera(
   );
 
   const fitFocusBounds = useEffectEvent(() => {
-    const camera = getFocusCamera();
+    const camera = getFocusCamera(focusBounds, size, isInteractive);
     isMovedByUser.set(false);
     liveCamera.set({ ...camera });
     settleCamera(camera);
