@@ -1,4 +1,4 @@
-import { fromWallClock, toWallClock } from './timeZone';
+import { fromWallClock, getOffsetMinutes, toWallClock } from './timeZone';
 
 it('reads midnight as hour 0', () => {
   expect(toWallClock('2027-01-09T06:00:00Z', 'America/Chicago')).toEqual({
@@ -8,6 +8,14 @@ it('reads midnight as hour 0', () => {
     hour: 0,
     minute: 0,
   });
+});
+
+it('gives a new offset in the minute when clocks go forward', () => {
+  const offsets = ['2027-03-14T07:59:59Z', '2027-03-14T08:00:00Z'].map(instant =>
+    getOffsetMinutes(instant, 'America/Chicago'),
+  );
+
+  expect(offsets).toEqual([-360, -300]);
 });
 
 it.each([
