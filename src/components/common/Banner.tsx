@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { toneColors, type Tone } from '../../styles/colors';
 import { minTouchTarget, radii, spacing } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -26,10 +27,12 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isStacked = useIsLargeText();
   const isError = tone === 'danger';
   useAnnouncement(isError ? message : undefined);
   return (
     <Row
+      wrap={isStacked}
       role={isError ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
@@ -43,7 +46,11 @@ export function Banner({
         {title ? ` · ${message}` : message}
       </AppText>
       {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
+        >
           <AppText
             variant="captionStrong"
             color={foreground}
@@ -59,13 +66,14 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
+  banner: { rowGap: 0, paddingHorizontal: spacing.md, borderRadius: radii.input },
   message: { paddingVertical: 10 },
   action: {
     minHeight: minTouchTarget,
     minWidth: minTouchTarget,
-    maxWidth: '40%',
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '40%' },
+  stackedAction: { width: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

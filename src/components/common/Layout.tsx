@@ -33,6 +33,8 @@ export function Row({
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  /** Fills a wrapping row, and moves to the next line when its content does not fit. */
+  grow: { flexGrow: 1 },
   /** Makes a container its own `Row`, which saves a view in each row of a long list. */
   row: { flexDirection: 'row', alignItems: 'center' },
   /** Lets text in a row wrap instead of overflowing. */

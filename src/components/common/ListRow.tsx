@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -11,6 +12,7 @@ interface ListRowProps {
   title: string;
   description?: string;
   icon?: IconComponent;
+  /** Beside the title, or under it with large text. */
   value?: string;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. Null shows nothing. */
@@ -29,19 +31,25 @@ export function ListRow({
   isDestructive,
   onPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <Row gap="md" style={styles.row}>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
       {leading}
       <Column gap="xxs" fill>
         <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
+        {value && isLargeText ? (
+          <AppText variant="caption" color="textMuted">
+            {value}
+          </AppText>
+        ) : null}
         {description ? (
           <AppText variant="caption" color="textMuted">
             {description}
           </AppText>
         ) : null}
       </Column>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText variant="caption" color="textMuted" align="right" style={styles.value}>
           {value}
         </AppText>

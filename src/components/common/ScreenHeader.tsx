@@ -16,6 +16,9 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+/** The header does not scroll, and its longest word must fit a 320-point screen. */
+const maxTitleScale = 1.3;
+
 export function ScreenHeader({ title, leading = 'back', actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +36,7 @@ export function ScreenHeader({ title, leading = 'back', actions }: ScreenHeaderP
         variant={isTab ? 'title' : 'heading'}
         role="heading"
         numberOfLines={2}
+        maxFontSizeMultiplier={maxTitleScale}
         style={!isTab && layoutStyles.fill}
       >
         {title}

@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { IconSeal } from '../artwork/IconSeal';
 import { AppText } from '../common/AppText';
 import type { IconComponent } from '../common/Icon';
@@ -11,9 +12,10 @@ interface FormIntroProps {
 
 /** Says what a form is for, above its first field. */
 export function FormIntro({ icon, title, message }: FormIntroProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md">
-      <IconSeal icon={icon} tone="primary" size={72} />
+      {!isLargeText && <IconSeal icon={icon} tone="primary" size={72} />}
       <Column gap="xxs" fill>
         {title !== undefined && (
           <AppText variant="subheading" role="heading">

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Divider } from '../common/Divider';
-import { Column, layoutStyles, Row } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Surface } from '../common/Surface';
 import { AvatarRing } from './AvatarRing';
 
@@ -33,8 +33,8 @@ export function ProfileHero({ user, onEdit }: { user: User; onEdit(): void }) {
         </Column>
       </Row>
       <Divider />
-      <Row style={styles.actionRow}>
-        <AppText variant="caption" color="pointsText" style={layoutStyles.fill}>
+      <Row gap="none" justify="space-between" wrap style={styles.actionRow}>
+        <AppText variant="caption" color="pointsText">
           {t('memberSince', { date: formatDate(user.createdAt) })}
         </AppText>
         <Button

@@ -1,5 +1,6 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { constraints } from '../../lib/api/generated/constraints';
 import { findFieldError } from '../../utils/formRules';
 import { Column, Row } from '../common/Layout';
@@ -25,6 +26,8 @@ function findVariantError(text: string) {
 export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
   const { t } = useTranslation(['rewards', 'common']);
   const fulfilment = useController({ control: form.control, name: 'fulfilment' }).field;
+  const isLargeText = useIsLargeText();
+  const NumberFields = isLargeText ? Column : Row;
   return (
     <>
       <FormTextField
@@ -34,8 +37,8 @@ export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
         constraints={constraints.PrizeTitle}
         nextField="costPoints"
       />
-      <Row gap="md" align="flex-start">
-        <Column fill>
+      <NumberFields gap="md" align="stretch">
+        <Column fill={!isLargeText}>
           <FormTextField
             form={form}
             name="costPoints"
@@ -45,7 +48,7 @@ export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
             {...inputPresets.integer}
           />
         </Column>
-        <Column fill>
+        <Column fill={!isLargeText}>
           <FormTextField
             form={form}
             name="stock"
@@ -54,7 +57,7 @@ export function PrizeFields({ form, onUploadingChange }: PrizeFieldsProps) {
             {...inputPresets.integer}
           />
         </Column>
-      </Row>
+      </NumberFields>
       <FieldFrame label={t('prizeForm.fulfilment')}>
         <SegmentedControl
           options={[

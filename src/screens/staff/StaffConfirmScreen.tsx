@@ -90,7 +90,7 @@ function CheckActions({ check }: { check: CodeCheck }) {
           message={isOutcomeUnknown(error) ? t('outcomeUnknown') : error.message}
         />
       )}
-      <Row>
+      <Row wrap>
         <Button
           label={t('common:actions.cancel')}
           variant="outline"
@@ -102,7 +102,7 @@ function CheckActions({ check }: { check: CodeCheck }) {
           icon={error ? RotateCw : Check}
           isBusy={check.isConfirming}
           onPress={check.confirmCode}
-          style={layoutStyles.fill}
+          style={layoutStyles.grow}
         />
       </Row>
     </>
