@@ -21,10 +21,11 @@ interface Interval {
   end: number;
 }
 
+const firstMondayEpochMinute = Date.UTC(1970, 0, 5) / millisecondsPerMinute;
+
 export function getMinuteOfWeek(nowMs: number, timeZone: TimeZone): number {
-  const localTime = new Date(nowMs + getOffsetMinutes(nowMs, timeZone) * millisecondsPerMinute);
-  const daysSinceMonday = (localTime.getUTCDay() + 6) % 7;
-  return daysSinceMonday * minutesPerDay + localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
+  const localMinute = Math.floor(nowMs / millisecondsPerMinute) + getOffsetMinutes(nowMs, timeZone);
+  return countMinutesBetween(firstMondayEpochMinute, localMinute);
 }
 
 export function getWeekday(minuteOfWeek: number): Weekday {
@@ -40,18 +41,12 @@ export function hasListedHours(hours: WeeklyHours | undefined): hours is WeeklyH
   return weekdays.some(weekday => hours?.[weekday] !== undefined);
 }
 
-function listIntervals(hours: WeeklyHours): Interval[] {
-  const intervals: Interval[] = [];
-  weekdays.forEach((weekday, dayIndex) => {
-    for (const { open, close } of hours[weekday] ?? []) {
-      const closingDayIndex = close <= open ? dayIndex + 1 : dayIndex;
-      intervals.push({
-        start: dayIndex * minutesPerDay + parseMinuteOfDay(open),
-        end: closingDayIndex * minutesPerDay + parseMinuteOfDay(close),
-      });
-    }
-  });
-  return intervals;
+function listDayIntervals(hours: WeeklyHours, weekday: Weekday): Interval[] {
+  const dayStart = weekdays.indexOf(weekday) * minutesPerDay;
+  return (hours[weekday] ?? []).map(({ open, close }) => ({
+    start: dayStart + parseMinuteOfDay(open),
+    end: dayStart + parseMinuteOfDay(close) + (close <= open ? minutesPerDay : 0),
+  }));
 }
 
 /** Counts forward from one minute of the week to the next occurrence of another. */
@@ -61,21 +56,31 @@ function countMinutesBetween(from: number, to: number): number {
 
 /** Returns 0 when no interval contains `minuteOfWeek`. */
 function countRemainingMinutes(intervals: Interval[], minuteOfWeek: number): number {
-  return Math.max(
-    0,
-    ...intervals.map(({ start, end }) => end - start - countMinutesBetween(start, minuteOfWeek)),
-  );
+  let remainingMinutes = 0;
+  for (const { start, end } of intervals) {
+    const elapsedMinutes = countMinutesBetween(start, minuteOfWeek);
+    remainingMinutes = Math.max(remainingMinutes, end - start - elapsedMinutes);
+  }
+  return remainingMinutes;
 }
 
+/** A range lasts at most a day, so only those that start that day or the day before can match. */
 export function isOpenAt(hours: WeeklyHours | undefined, minuteOfWeek: number): boolean {
-  return hours !== undefined && countRemainingMinutes(listIntervals(hours), minuteOfWeek) > 0;
+  const days = [
+    getWeekday(minuteOfWeek),
+    getWeekday(minuteOfWeek + minutesPerWeek - minutesPerDay),
+  ];
+  return (
+    hours !== undefined &&
+    days.some(day => countRemainingMinutes(listDayIntervals(hours, day), minuteOfWeek) > 0)
+  );
 }
 
 export function getOpenStatus(hours: WeeklyHours | undefined, minuteOfWeek: number): OpenStatus {
   if (!hasListedHours(hours)) {
     return { kind: 'unknown' };
   }
-  const intervals = listIntervals(hours);
+  const intervals = weekdays.flatMap(weekday => listDayIntervals(hours, weekday));
   if (intervals.length === 0) {
     return { kind: 'alwaysClosed' };
   }

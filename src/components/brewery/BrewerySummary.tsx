@@ -1,12 +1,13 @@
 import TagIcon from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDealBreweryIds } from '../../hooks/useBreweryIds';
 import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
 import type { Brewery } from '../../lib/api/generated/endpoints';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
-import { Tag } from '../common/Tag';
+import { Tag, tagHeight } from '../common/Tag';
 import { OpenStatusText } from './OpenStatusText';
 import { StampedMark } from './StampedMark';
 
@@ -28,7 +29,7 @@ export function BrewerySummary({ brewery, distanceText }: BrewerySummaryProps) {
         <AppText variant="caption" color="textMuted">
           {joinDetails(brewery.city, distanceText)}
         </AppText>
-        <Row gap="xs" wrap>
+        <Row gap="xs" wrap style={styles.statusRow}>
           <OpenStatusText brewery={brewery} />
           {hasDeal && <Tag label={t('deal')} icon={TagIcon} />}
         </Row>
@@ -37,3 +38,8 @@ export function BrewerySummary({ brewery, distanceText }: BrewerySummaryProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Rows with and without a tag are equally high, so new results need no second layout pass.
+  statusRow: { minHeight: tagHeight },
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { createStylesByName } from '../../styles/createStylesByName';
@@ -14,23 +15,19 @@ interface AppTextProps extends TextProps {
 const maxScaledFontSize = 36;
 const minScaleLimit = 1.3;
 
-export function AppText({
-  variant = 'body',
-  color = 'text',
-  align,
-  style,
-  ...textProps
-}: AppTextProps) {
-  const colorStyles = useColorStyles();
-  const variantStyle = textVariants[variant];
-  return (
-    <Text
-      maxFontSizeMultiplier={Math.max(maxScaledFontSize / variantStyle.fontSize, minScaleLimit)}
-      style={[variantStyle, colorStyles[color], align && { textAlign: align }, style]}
-      {...textProps}
-    />
-  );
-}
+export const AppText = memo(
+  ({ variant = 'body', color = 'text', align, style, ...textProps }: AppTextProps) => {
+    const colorStyles = useColorStyles();
+    const variantStyle = textVariants[variant];
+    return (
+      <Text
+        maxFontSizeMultiplier={Math.max(maxScaledFontSize / variantStyle.fontSize, minScaleLimit)}
+        style={[variantStyle, colorStyles[color], align && { textAlign: align }, style]}
+        {...textProps}
+      />
+    );
+  },
+);
 
 const useColorStyles = defineStyles(({ colors }) =>
   createStylesByName(colors, color => ({ color })),

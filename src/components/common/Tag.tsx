@@ -3,9 +3,13 @@ import { StyleSheet } from 'react-native';
 import { toneColors, type Tone } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { textVariants } from '../../styles/typography';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { layoutStyles, Row } from './Layout';
+
+const verticalPadding = 3;
+export const tagHeight = textVariants.tag.lineHeight + 2 * verticalPadding;
 
 interface TagProps {
   label: string;
@@ -31,7 +35,7 @@ const styles = StyleSheet.create({
   tag: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
+    paddingVertical: verticalPadding,
     borderRadius: radii.pill,
   },
 });
