@@ -63,6 +63,17 @@ it('evaluates one instant separately for each zone', () => {
   expect(isOpenAt({ wed: [dayRange] }, getMinuteOfWeek(nowMs, 'America/Denver'))).toBe(false);
 });
 
+it.each([
+  ['2027-01-10T15:59-06:00', false],
+  ['2027-01-10T16:00-06:00', true],
+  ['2027-01-11T01:59-06:00', true],
+  ['2027-01-11T02:00-06:00', false],
+])('evaluates Sunday’s overnight range at %s as isOpen=%s', (instant, expectedIsOpen) => {
+  const minuteOfWeek = getMinuteOfWeek(Date.parse(instant), 'America/Chicago');
+
+  expect(isOpenAt({ sun: [lateRange] }, minuteOfWeek)).toBe(expectedIsOpen);
+});
+
 it('continues Sunday’s hours into Monday', () => {
   expect(getStatusText({ sun: [lateRange] }, '2027-01-11T00:30-06:00')).toBe('Open until 2 AM');
 });
