@@ -31,7 +31,7 @@ function buildCirclePath(x: number, y: number, radius: number): string {
   return `M${x - radius} ${y}${halfCircle} ${x + radius} ${y}${halfCircle} ${x - radius} ${y}`;
 }
 
-const motifPaths = [hop, wheat, barrel, beer, star, sun, guitar].map(toPathData);
+export const motifPaths = [hop, wheat, barrel, beer, star, sun, guitar].map(toPathData);
 
 /** A brewery's emblem. It is one path, so a recycled list row updates a view and mounts none. */
 export function Motif({ breweryId, size, color, strokeWidth = 1.75 }: MotifProps) {

@@ -22,18 +22,24 @@ export function Column({ gap = 'md', align, justify, fill, style, ...viewProps }
 
 export function Row({
   gap = 'sm',
-  align,
+  align = 'center',
   wrap,
   style,
   ...layoutProps
 }: LayoutProps & { wrap?: boolean }) {
-  const layout = [layoutStyles.row, align && { alignItems: align }, wrap && styles.wrap];
-  return <Column gap={gap} style={[layout, style]} {...layoutProps} />;
+  return (
+    <Column
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, style]}
+      {...layoutProps}
+    />
+  );
 }
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  /** Fills a wrapping row, and moves to the next line when its content does not fit. */
+  /** Takes the remaining space, but unlike `fill` is never smaller than its content. */
   grow: { flexGrow: 1 },
   /** Makes a container its own `Row`, which saves a view in each row of a long list. */
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -43,4 +49,7 @@ export const layoutStyles = StyleSheet.create({
 
 const gapStyles = createStylesByName(spacing, gap => ({ gap }));
 
-const styles = StyleSheet.create({ wrap: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../styles/colors';
 import { joinDetails } from '../../utils/text';
@@ -6,7 +5,7 @@ import { IconSeal } from '../artwork/IconSeal';
 import { AppText } from '../common/AppText';
 import type { IconComponent } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
-import { Column } from '../common/Layout';
+import { Column, layoutStyles } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import type { BreweryDeal } from './useActiveDeals';
@@ -24,7 +23,7 @@ export function CodeOutcome({ deal, icon, tone, title, message }: CodeOutcomePro
   const { brewery } = deal;
   useAnnouncement(title);
   return (
-    <Column gap="xl" justify="center" style={styles.container}>
+    <Column gap="xl" justify="center" style={layoutStyles.grow}>
       <Column gap="sm" align="center">
         <IconSeal icon={icon} tone={tone} size={148} />
         <AppText variant="display" role="heading" align="center">
@@ -44,5 +43,3 @@ export function CodeOutcome({ deal, icon, tone, title, message }: CodeOutcomePro
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ container: { flexGrow: 1 } });

@@ -2,12 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { TimeZone } from '../../lib/api/generated/endpoints';
 import { useServices } from '../../services/ServicesContext';
 import { formatDate, formatTime } from '../../utils/dateFormat';
 import { fromWallClock, toWallClock } from '../../utils/timeZone';
-import { Row } from '../common/Layout';
+import { layoutStyles, Row } from '../common/Layout';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
@@ -33,7 +32,7 @@ export function DateTimeField({ value, timeZone, onChange, ...fieldProps }: Date
           icon={CalendarDays}
           isInvalid={isInvalid}
           onPress={() => setMode('date')}
-          style={styles.button}
+          style={layoutStyles.grow}
         />
         <PickerButton
           label={t('time.timeOf', { label })}
@@ -41,7 +40,7 @@ export function DateTimeField({ value, timeZone, onChange, ...fieldProps }: Date
           icon={Clock}
           isInvalid={isInvalid}
           onPress={() => setMode('time')}
-          style={styles.button}
+          style={layoutStyles.grow}
         />
       </Row>
       {mode && (
@@ -59,5 +58,3 @@ export function DateTimeField({ value, timeZone, onChange, ...fieldProps }: Date
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

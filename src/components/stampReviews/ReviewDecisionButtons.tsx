@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import {
   useDecideStampReviewMutation,
@@ -8,7 +7,7 @@ import {
 } from '../../lib/api/generated/endpoints';
 import { Button } from '../common/Button';
 import { useConfirm } from '../common/ConfirmProvider';
-import { Row } from '../common/Layout';
+import { layoutStyles, Row } from '../common/Layout';
 import { useToast } from '../common/ToastProvider';
 
 export function ReviewDecisionButtons({
@@ -51,7 +50,7 @@ export function ReviewDecisionButtons({
         isBusy={isDeclining}
         isDisabled={isApproving}
         onPress={declineReview}
-        style={styles.button}
+        style={layoutStyles.grow}
       />
       <Button
         label={t('queue.approve')}
@@ -59,10 +58,8 @@ export function ReviewDecisionButtons({
         isBusy={isApproving}
         isDisabled={isDeclining}
         onPress={approveReview}
-        style={styles.button}
+        style={layoutStyles.grow}
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 -- name: RecordLedgerEntry :one
 -- Called only by points.RecordEntry. One statement writes the ledger, the totals and both scores.
+-- Period 0 is points.AllTimePeriod.
 WITH entry AS (
     INSERT INTO points_ledger (id, user_id, delta, reason, ref_id, note, adjusted_by, created_at)
     VALUES (@entry_id, @user_id::uuid, @delta::int, @reason, @ref_id::uuid, @note, @adjusted_by, @created_at::timestamptz)

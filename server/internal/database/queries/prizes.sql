@@ -13,7 +13,7 @@ SELECT id, photo_media_id FROM prizes WHERE id = ANY(@ids::uuid[]);
 SELECT id, name, address, city, lat, lng, is_active FROM breweries WHERE id = ANY(@ids::uuid[]);
 
 -- name: GetPrizeForUpdate :one
--- The advisory lock serves a crowd in order. Waiters on the row alone race again after each update.
+-- The advisory lock grants concurrent requests in FIFO order. Waiters on the row alone race again after each update.
 SELECT prizes.* FROM prizes, (SELECT pg_advisory_xact_lock(uuid_hash_extended(@id::uuid, 0))) AS queue
 WHERE prizes.id = @id::uuid FOR NO KEY UPDATE OF prizes;
 
