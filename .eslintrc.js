@@ -25,6 +25,11 @@ const lucideRoot = {
   name: 'lucide-react-native',
   message: 'Import from lucide-react-native/icons/<name>: Metro does not tree-shake the root.',
 };
+const bareFlashList = {
+  name: '@shopify/flash-list',
+  importNames: ['FlashList', 'AnimatedFlashList'],
+  message: 'Use RecyclingList: FlashList throws on a layout event for a removed row.',
+};
 const devImports = { group: ['**/dev/**'], message: 'The shipped app must not import dev/.' };
 const nativeImports = {
   group: [...nativeLibraries, '**/services/native/**', './native/**'],
@@ -67,7 +72,7 @@ module.exports = {
         'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
         'no-restricted-imports': [
           'error',
-          { paths: [lucideRoot], patterns: [devImports, nativeImports] },
+          { paths: [lucideRoot, bareFlashList], patterns: [devImports, nativeImports] },
         ],
         'no-restricted-syntax': ['error', colorLiteral, untranslatedAttribute],
       },

@@ -1,10 +1,5 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -13,6 +8,7 @@ import { screenMargin, spacing } from '../../styles/metrics';
 import { Banner } from './Banner';
 import { Column } from './Layout';
 import { QueryBoundary, type QueryState } from './QueryBoundary';
+import { RecyclingList, type RecyclingListProps } from './RecyclingList';
 import { Skeleton } from './Skeleton';
 
 interface ListQuery extends QueryState<unknown> {
@@ -20,8 +16,7 @@ interface ListQuery extends QueryState<unknown> {
   nextPage?: { isPending: boolean; error?: unknown; load(): void };
 }
 
-interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
-  ref?: Ref<FlashListRef<Item>>;
+interface QueryListProps<Item> extends Omit<RecyclingListProps<Item>, 'data' | 'renderItem'> {
   query: ListQuery;
   items: readonly Item[] | undefined;
   renderItem(item: Item, index: number): ReactElement;
@@ -51,7 +46,7 @@ export function QueryList<Item extends { id: string }>({
   );
   return (
     <View style={styles.container}>
-      <FlashList
+      <RecyclingList
         data={query.data === undefined ? [] : items}
         keyExtractor={item => item.id}
         renderItem={renderRow}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { LeaderboardEntry } from '../../lib/api/generated/endpoints';
 import { radii, spacing } from '../../styles/metrics';
 import { defineStyles } from '../../styles/theme';
 import { Divider } from '../common/Divider';
+import { RecyclingList } from '../common/RecyclingList';
 import { Podium } from './Podium';
 import { RankRow } from './RankRow';
 
@@ -19,7 +19,7 @@ export function Ranking({ entries, onRefresh }: RankingProps) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlashList
+    <RecyclingList
       data={entries.slice(podiumSize)}
       keyExtractor={entry => String(entry.rank)}
       ListHeaderComponent={<Podium entries={entries} />}
