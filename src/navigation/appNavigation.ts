@@ -1,5 +1,13 @@
-import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 import type { SignedInRoutes } from './routes/signedInRoutes';
 import type { SignedOutRoutes } from './routes/signedOutRoutes';
 import type { ScreenProps } from './screenDefinition';
@@ -10,7 +18,28 @@ export type RouteProps<Name extends keyof AppRoutes> = ScreenProps<AppRoutes[Nam
 
 export const navigationRef = createNavigationContainerRef<AppRoutes>();
 
-/** To return to a tab from a stack screen, call `popTo('Tabs', { screen })`. */
+type AppNavigation = NativeStackNavigationProp<AppRoutes>;
+
+/**
+ * `goBack` and `replace` act on the calling screen, and do nothing once it has closed. React
+ * Navigation's own act on the top screen, which can be another one by the time a request ends.
+ *
+ * To return to a tab from a stack screen, call `popTo('Tabs', { screen })`.
+ */
 export function useAppNavigation() {
-  return useNavigation<NativeStackNavigationProp<AppRoutes>>();
+  const navigation = useNavigation<AppNavigation>();
+  const routeKey = useRoute().key;
+  return useMemo((): AppNavigation => {
+    function dispatchToOwnScreen(action: NavigationAction) {
+      const state = navigation.getState();
+      if (state.routes.some(route => route.key === routeKey)) {
+        navigation.dispatch({ ...action, source: routeKey, target: state.key });
+      }
+    }
+    return {
+      ...navigation,
+      goBack: () => dispatchToOwnScreen(CommonActions.goBack()),
+      replace: (...[name, params]) => dispatchToOwnScreen(StackActions.replace(name, params)),
+    };
+  }, [navigation, routeKey]);
 }

@@ -36,6 +36,7 @@ export function createMemoryApi() {
     ...Object.values(resources).map(resource => resource.handlers),
   );
   const failures: Partial<Record<EndpointName, Failure>> = {};
+  const delaysMs: Partial<Record<EndpointName, number>> = {};
   const requests: { endpointName: EndpointName; args: object; userId?: string; headers: object }[] =
     [];
 
@@ -49,6 +50,10 @@ export function createMemoryApi() {
       headers: config.headers.toJSON(),
     });
 
+    const delayMs = delaysMs[route.endpointName];
+    if (delayMs) {
+      await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+    }
     const failure = failures[route.endpointName];
     if (failure && failure !== 'lostResponse') {
       return simulateFailure(failure);
@@ -86,6 +91,8 @@ export function createMemoryApi() {
     handlers,
     /** Assign to make an operation fail, and delete to restore it. */
     failures,
+    /** Assign to make an operation slow. */
+    delaysMs,
     listRequests: (endpointName: EndpointName) =>
       requests.filter(request => request.endpointName === endpointName),
     httpAdapter,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
@@ -7,6 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/appNavigation';
 import { acknowledgeEntry } from '../../offline/checkInQueue';
 import type { CheckInRefusal, QueueEntry } from '../../offline/queueEntry';
 import { useServices } from '../../services/ServicesContext';
@@ -41,7 +41,7 @@ export function RefusedResult({ entry, refusal, onRetry }: RefusedResultProps) {
   const { t } = useTranslation('checkIn');
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const { icon, tone, canRetry } = presentationByCode[refusal.code];
   useEffect(() => {
     haptics.playFeedback('error');

@@ -1,38 +1,67 @@
-import { createContext, useCallback, useContext, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
 import { OverlayHost } from './Overlay';
 
-type AskConfirmation = (confirmation: Confirmation) => Promise<boolean>;
+interface PendingConfirmation {
+  /** Identifies the component that asked. */
+  ownerId: string;
+  confirmation: Confirmation;
+  resolve(isConfirmed: boolean): void;
+}
 
-const ConfirmContext = createContext<AskConfirmation>(async () => false);
+type SetPending = Dispatch<SetStateAction<PendingConfirmation | undefined>>;
 
-/** Returns a function that shows a dialog and resolves to whether the user confirmed. */
-export function useConfirm(): AskConfirmation {
-  return useContext(ConfirmContext);
+const SetPendingContext = createContext<SetPending>(() => {});
+
+/**
+ * Returns a function that shows a dialog and resolves to whether the user confirmed. The dialog
+ * closes, unconfirmed, when the calling component unmounts.
+ */
+export function useConfirm() {
+  const setPending = useContext(SetPendingContext);
+  const ownerId = useId();
+  const isMounted = useIsMounted();
+  useEffect(() => {
+    return () => setPending(pending => (pending?.ownerId === ownerId ? undefined : pending));
+  }, [ownerId, setPending]);
+
+  return async function askConfirmation(confirmation: Confirmation): Promise<boolean> {
+    if (!isMounted()) {
+      return false;
+    }
+    return new Promise(resolve => setPending({ ownerId, confirmation, resolve }));
+  };
 }
 
 /** Contains the `OverlayHost`, so that the content of a sheet can ask for confirmation too. */
 export function ConfirmProvider({ children }: PropsWithChildren) {
-  const [pending, setPending] = useState<{
-    confirmation: Confirmation;
-    resolve(isConfirmed: boolean): void;
-  }>();
-  const askConfirmation = useCallback<AskConfirmation>(
-    confirmation => new Promise(resolve => setPending({ confirmation, resolve })),
-    [],
-  );
+  const [pending, setPending] = useState<PendingConfirmation>();
+  // Settles a dialog that was closed or replaced without an answer.
+  useEffect(() => {
+    return () => pending?.resolve(false);
+  }, [pending]);
 
   function resolveConfirmation(isConfirmed: boolean) {
-    setPending(undefined);
     pending?.resolve(isConfirmed);
+    setPending(undefined);
   }
 
   return (
-    <ConfirmContext value={askConfirmation}>
+    <SetPendingContext value={setPending}>
       <OverlayHost>
         {children}
         {pending && <ConfirmDialog {...pending.confirmation} onResult={resolveConfirmation} />}
       </OverlayHost>
-    </ConfirmContext>
+    </SetPendingContext>
   );
 }

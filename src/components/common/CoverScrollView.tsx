@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useAppNavigation } from '../../navigation/appNavigation';
 import { minTouchTarget, radii, screenMargin, spacing } from '../../styles/metrics';
 import { defineStyles, useTheme } from '../../styles/theme';
 import { Cover } from '../artwork/Cover';
@@ -35,7 +35,7 @@ export function CoverScrollView({
 }: CoverScrollViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const coverHeight = useWindowDimensions().height * coverHeightRatio;
   const [isCoverHidden, setIsCoverHidden] = useState(false);

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/appNavigation';
 import { screenMargin, spacing } from '../../styles/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -21,7 +21,7 @@ const maxTitleScale = 1.3;
 
 export function ScreenHeader({ title, leading = 'back', actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const isTab = leading === 'none';
   return (
     <Row gap={isTab ? 'sm' : 'md'} wrap={isTab} justify="space-between" style={styles.header}>

@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseIfOpen } from '../../hooks/useCloseIfOpen';
 import { useHasTimedOut } from '../../hooks/useHasTimedOut';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../common/Button';
@@ -19,6 +20,7 @@ export function ShareCheckInSheet({ checkIn, brewery, onClose }: Visit & { onClo
   const { t } = useTranslation('passport');
   const { files, share, crashReports } = useServices();
   const imageRef = useRef<View>(null);
+  const closeIfOpen = useCloseIfOpen(onClose);
   const photoUri = useCheckInPhotoUri(checkIn);
   const [loadedUri, setLoadedUri] = useState<string>();
   const markPhotoLoaded = useCallback(() => setLoadedUri(photoUri), [photoUri]);
@@ -31,7 +33,7 @@ export function ShareCheckInSheet({ checkIn, brewery, onClose }: Visit & { onClo
     // Without the image, the message is still worth sharing.
     const file = await files.captureView(imageRef).catch(crashReports.reportError);
     await share.openShareSheet({ message: t(messageKey, { name, city }), file: file ?? undefined });
-    onClose();
+    closeIfOpen();
   });
 
   return (

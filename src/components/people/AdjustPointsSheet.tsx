@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseIfOpen } from '../../hooks/useCloseIfOpen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { constraints } from '../../lib/api/generated/constraints';
@@ -24,6 +25,7 @@ export function AdjustPointsSheet({ user, onClose }: { user: User; onClose(): vo
   const [direction, setDirection] = useState<(typeof directions)[number]>('add');
   const [adjustPoints] = useAdjustPointsMutation();
   const form = useForm({ defaultValues: { delta: '', note: '' } });
+  const closeIfOpen = useCloseIfOpen(onClose);
   const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   const submission = useFormSubmit(form, async values => {
@@ -31,7 +33,7 @@ export function AdjustPointsSheet({ user, onClose }: { user: User; onClose(): vo
     const body = { id: adjustmentId, delta, note: values.note };
     const { pointsBalance } = await adjustPoints({ id: user.id, body }).unwrap();
     showToast({ message: t('adjustment.saved', { balance: pointsBalance }) });
-    onClose();
+    closeIfOpen();
   });
 
   return (

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseIfOpen } from '../../hooks/useCloseIfOpen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { constraints } from '../../lib/api/generated/constraints';
@@ -21,6 +22,7 @@ export function RoleSheet({ user, onClose }: { user: User; onClose(): void }) {
   const form = useForm({
     defaultValues: { role: user.role, staffBreweryId: user.staffBreweryId ?? '' },
   });
+  const closeIfOpen = useCloseIfOpen(onClose);
   const role = form.watch('role');
 
   const submission = useFormSubmit(form, async ({ staffBreweryId }) => {
@@ -29,7 +31,7 @@ export function RoleSheet({ user, onClose }: { user: User; onClose(): void }) {
       body: role === 'staff' ? { role, staffBreweryId } : { role },
     }).unwrap();
     showToast({ message: t('person.roleSaved') });
-    onClose();
+    closeIfOpen();
     if (isOwnAccount && role !== 'admin') {
       navigation.popTo('Tabs', { screen: 'Profile' });
     }

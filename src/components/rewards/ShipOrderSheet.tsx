@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseIfOpen } from '../../hooks/useCloseIfOpen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { constraints } from '../../lib/api/generated/constraints';
@@ -23,12 +24,13 @@ export function ShipOrderSheet({ order, onClose }: { order: PrizeOrder; onClose(
   const [shipOrder] = useShipOrderMutation();
   const form = useForm<Shipment>({ defaultValues: { trackingNumber: order.trackingNumber ?? '' } });
   const requestClose = useGuardedClose(form.formState.isDirty, onClose);
+  const closeIfOpen = useCloseIfOpen(onClose);
   const isPending = order.status === 'pending';
 
   const submission = useFormSubmit(form, async shipment => {
     await shipOrder({ id: order.id, body: shipment }).unwrap();
     showToast({ message: t(isPending ? 'queue.shipped' : 'queue.trackingSaved') });
-    onClose();
+    closeIfOpen();
   });
 
   return (

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCloseIfOpen } from '../../hooks/useCloseIfOpen';
 import {
   useDecideStampReviewMutation,
   type QueuedStampReview,
@@ -21,12 +22,13 @@ export function ReviewDecisionButtons({
   const askConfirmation = useConfirm();
   const showToast = useToast();
   const [decideReview] = useDecideStampReviewMutation();
+  const closeIfOpen = useCloseIfOpen(onDecided);
   const names = { name: item.user.displayName, brewery: item.brewery.name };
 
   async function saveDecision(isApproved: boolean) {
     await decideReview({ id: item.id, body: { isApproved } }).unwrap();
     showToast({ message: t(isApproved ? 'queue.approved' : 'queue.declined', names) });
-    onDecided();
+    closeIfOpen();
   }
 
   const [approveReview, isApproving] = useAsyncAction(() => saveDecision(true));

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '../../../dev/fakes/api/handlerTypes';
-import { createTestApp, fillField, pressButton } from '../../../dev/testing/createTestApp';
+import {
+  advanceTime,
+  createTestApp,
+  fillField,
+  pressButton,
+} from '../../../dev/testing/createTestApp';
 
 /** Opens the screen as an admin, with one prize (9 left) and one flagged order to ship. */
 async function openAdminScreen(name: 'AdminPrizes' | 'AdminOrders' | 'AdminHome') {
@@ -117,6 +122,23 @@ describe('the order queue', () => {
 
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
     expect(app.api.prize.orders[0]).toMatchObject({ status: 'shipped', trackingNumber: '9400' });
+  });
+
+  it('keeps a new sheet open when the save of a closed sheet ends', async () => {
+    const app = await openAdminScreen('AdminHome');
+    const { user } = app.createAccount({ displayName: 'June', pointsBalance: 50 });
+    app.api.prize.addOrder(user, app.api.prize.prizes[0]);
+    app.api.delaysMs.shipOrder = 10_000;
+    await app.openScreen('AdminOrders');
+    await pressButton('Mark shipped: Sticker pack for Walt');
+    await pressButton('Confirm shipment');
+    await pressButton('Close');
+    await pressButton('Mark shipped: Sticker pack for June');
+    await fillField('Tracking number', '9400');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('9400');
   });
 
   it('cancels an order with a refund', async () => {
