@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { SearchOrigin } from '../../hooks/useSearchOrigin';
 import { useListBreweriesQuery } from '../../lib/api/generated/endpoints';
 import { Column } from '../common/Layout';
@@ -6,26 +6,37 @@ import { BreweryList } from './BreweryList';
 import { BreweryMap } from './BreweryMap';
 import type { ViewName } from './DiscoverActions';
 import { SearchControls } from './SearchControls';
-import { useBrewerySearch, type SearchCriteria } from './useBrewerySearch';
-
-const emptyCriteria: SearchCriteria = { text: '', filters: [] };
+import { useBrewerySearch, type FilterName } from './useBrewerySearch';
 
 /** Owns the search criteria, so that a keystroke renders only the controls and the results. */
 export function BrewerySearch({ view, origin }: { view: ViewName; origin: SearchOrigin }) {
   const query = useListBreweriesQuery();
-  const [criteria, setCriteria] = useState(emptyCriteria);
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState<FilterName[]>([]);
+  const criteria = useMemo(() => ({ text, filters }), [text, filters]);
+
+  function clearCriteria() {
+    setText('');
+    setFilters([]);
+  }
+
   const results = {
     ...useBrewerySearch(criteria, origin.position),
     criteria,
     origin,
-    onClearCriteria: () => setCriteria(emptyCriteria),
+    onClearCriteria: clearCriteria,
   };
   // The list also shows the loading, error and empty states of the map.
   const showsMap = view === 'map' && Boolean(query.data?.items.length);
 
   return (
     <Column fill gap="sm">
-      <SearchControls criteria={criteria} origin={origin} onChange={setCriteria} />
+      <SearchControls
+        criteria={criteria}
+        origin={origin}
+        onTextChange={setText}
+        onFiltersChange={setFilters}
+      />
       {showsMap ? <BreweryMap {...results} /> : <BreweryList query={query} {...results} />}
     </Column>
   );

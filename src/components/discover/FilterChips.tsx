@@ -2,30 +2,17 @@ import { memo, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/appNavigation';
 import { Chip, ChipRow } from '../common/Chip';
-import type { FilterName, SearchCriteria } from './useBrewerySearch';
+import type { FilterName } from './useBrewerySearch';
 
 interface FilterChipsProps {
   filters: FilterName[];
-  onChange: Dispatch<SetStateAction<SearchCriteria>>;
+  onChange: Dispatch<SetStateAction<FilterName[]>>;
 }
 
-/** Memoized, so that a keystroke does not render the chips. */
+/** Each part is memoized, so a press renders one chip and a keystroke renders none. */
 export const FilterChips = memo(({ filters, onChange }: FilterChipsProps) => {
-  const { t } = useTranslation('discover');
-  const navigation = useAppNavigation();
-
   function renderFilterChip(name: FilterName) {
-    const isSelected = filters.includes(name);
-    const toggledFilters = isSelected
-      ? filters.filter(other => other !== name)
-      : [...filters, name];
-    return (
-      <Chip
-        label={t(`filters.${name}`)}
-        isSelected={isSelected}
-        onPress={() => onChange(criteria => ({ ...criteria, filters: toggledFilters }))}
-      />
-    );
+    return <FilterChip name={name} isSelected={filters.includes(name)} onChange={onChange} />;
   }
 
   return (
@@ -33,8 +20,35 @@ export const FilterChips = memo(({ filters, onChange }: FilterChipsProps) => {
       {renderFilterChip('openNow')}
       {renderFilterChip('notStamped')}
       {renderFilterChip('hasDeal')}
-      <Chip kind="action" label={t('trip.title')} onPress={() => navigation.navigate('Trip')} />
+      <TripChip />
       {renderFilterChip('saved')}
     </ChipRow>
   );
+});
+
+interface FilterChipProps extends Pick<FilterChipsProps, 'onChange'> {
+  name: FilterName;
+  isSelected: boolean;
+}
+
+const FilterChip = memo(({ name, isSelected, onChange }: FilterChipProps) => {
+  const { t } = useTranslation('discover');
+
+  function toggleFilter(filters: FilterName[]) {
+    return filters.includes(name) ? filters.filter(other => other !== name) : [...filters, name];
+  }
+
+  return (
+    <Chip
+      label={t(`filters.${name}`)}
+      isSelected={isSelected}
+      onPress={() => onChange(toggleFilter)}
+    />
+  );
+});
+
+const TripChip = memo(() => {
+  const { t } = useTranslation('discover');
+  const navigation = useAppNavigation();
+  return <Chip kind="action" label={t('trip.title')} onPress={() => navigation.navigate('Trip')} />;
 });

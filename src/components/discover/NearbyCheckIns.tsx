@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -22,7 +22,7 @@ import { Surface } from '../common/Surface';
 interface NearbyCheckInsProps {
   directory: BreweryDirectory;
   position: Position;
-  /** Unlike unmounting, hiding keeps the result of measuring the whole directory. */
+  /** Unlike unmounting, hiding keeps the cards and the result of measuring the whole directory. */
   isHidden: boolean;
 }
 
@@ -36,12 +36,16 @@ export function NearbyCheckIns({ directory, position, isHidden }: NearbyCheckIns
         .sort((first, second) => measureMeters(position, first) - measureMeters(position, second)),
     [directory.items, position, maxDistanceM],
   );
-  if (isHidden) {
+  if (breweries.length === 0) {
     return null;
   }
-  return breweries.map(brewery => (
-    <NearbyCard key={brewery.id} brewery={brewery} intervalHours={intervalHours} />
-  ));
+  return (
+    <Column style={isHidden && styles.hidden}>
+      {breweries.map(brewery => (
+        <NearbyCard key={brewery.id} brewery={brewery} intervalHours={intervalHours} />
+      ))}
+    </Column>
+  );
 }
 
 function useVisitStatus(breweryId: string, intervalHours: number) {
@@ -58,40 +62,43 @@ function useVisitStatus(breweryId: string, intervalHours: number) {
   return Date.parse(stamp.stampedAt) > intervalStartMs ? 'justStamped' : 'repeatVisit';
 }
 
-function NearbyCard({ brewery, intervalHours }: { brewery: Brewery; intervalHours: number }) {
-  const { t } = useTranslation(['discover', 'brewery']);
-  const navigation = useAppNavigation();
-  const status = useVisitStatus(brewery.id, intervalHours);
-  const canCheckIn = status === 'newStamp' || status === 'repeatVisit';
-  const isStacked = useIsLargeText() && canCheckIn;
-  return (
-    <Surface variant="brand" padding="none" style={styles.card}>
-      <Row gap="md" wrap={isStacked}>
-        <Column gap="none" style={isStacked ? styles.fullWidth : layoutStyles.fill}>
-          <AppText variant="caption" color="textMuted">
-            {t(`here.${status}`)}
-          </AppText>
-          <AppText variant="subheading" numberOfLines={2}>
-            {brewery.name}
-          </AppText>
-        </Column>
-        {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
-        {status === 'justStamped' && <StampedMark />}
-        {canCheckIn && (
-          <Button
-            label={t('brewery:checkIn')}
-            accessibilityLabel={t('here.checkInAt', { name: brewery.name })}
-            size="small"
-            onPress={() => navigation.navigate('CheckIn', { breweryId: brewery.id })}
-            style={isStacked && styles.fullWidth}
-          />
-        )}
-      </Row>
-    </Surface>
-  );
-}
+const NearbyCard = memo(
+  ({ brewery, intervalHours }: { brewery: Brewery; intervalHours: number }) => {
+    const { t } = useTranslation(['discover', 'brewery']);
+    const navigation = useAppNavigation();
+    const status = useVisitStatus(brewery.id, intervalHours);
+    const canCheckIn = status === 'newStamp' || status === 'repeatVisit';
+    const isStacked = useIsLargeText() && canCheckIn;
+    return (
+      <Surface variant="brand" padding="none" style={styles.card}>
+        <Row gap="md" wrap={isStacked}>
+          <Column gap="none" style={isStacked ? styles.fullWidth : layoutStyles.fill}>
+            <AppText variant="caption" color="textMuted">
+              {t(`here.${status}`)}
+            </AppText>
+            <AppText variant="subheading" numberOfLines={2}>
+              {brewery.name}
+            </AppText>
+          </Column>
+          {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
+          {status === 'justStamped' && <StampedMark />}
+          {canCheckIn && (
+            <Button
+              label={t('brewery:checkIn')}
+              accessibilityLabel={t('here.checkInAt', { name: brewery.name })}
+              size="small"
+              onPress={() => navigation.navigate('CheckIn', { breweryId: brewery.id })}
+              style={isStacked && styles.fullWidth}
+            />
+          )}
+        </Row>
+      </Surface>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   fullWidth: { width: '100%' },
+  hidden: { display: 'none' },
 });

@@ -12,17 +12,23 @@ import { useFieldStyles } from '../form/FieldFrame';
 import { SearchField } from '../form/SearchField';
 import { FilterChips } from './FilterChips';
 import { LocalityPickerSheet } from './LocalityPickerSheet';
-import type { SearchCriteria } from './useBrewerySearch';
+import type { FilterName, SearchCriteria } from './useBrewerySearch';
 import { useNearMeAction } from './useNearMeAction';
 
 interface SearchControlsProps {
   criteria: SearchCriteria;
   origin: SearchOrigin;
-  onChange: Dispatch<SetStateAction<SearchCriteria>>;
+  onTextChange(text: string): void;
+  onFiltersChange: Dispatch<SetStateAction<FilterName[]>>;
 }
 
 /** The search box, city or ZIP field and filters that List and Map share. */
-export function SearchControls({ criteria, origin, onChange }: SearchControlsProps) {
+export function SearchControls({
+  criteria,
+  origin,
+  onTextChange,
+  onFiltersChange,
+}: SearchControlsProps) {
   const { t } = useTranslation('discover');
   return (
     <Column gap="sm">
@@ -30,12 +36,12 @@ export function SearchControls({ criteria, origin, onChange }: SearchControlsPro
         <SearchField
           placeholder={t('search')}
           value={criteria.text}
-          onChangeText={text => onChange({ ...criteria, text })}
+          onChangeText={onTextChange}
           style={layoutStyles.fill}
         />
         <OriginField origin={origin} />
       </Row>
-      <FilterChips filters={criteria.filters} onChange={onChange} />
+      <FilterChips filters={criteria.filters} onChange={onFiltersChange} />
     </Column>
   );
 }

@@ -1,9 +1,10 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useBreweriesById } from '../../hooks/useBreweriesById';
 import { useDealBreweryIds, useSavedBreweryIds } from '../../hooks/useBreweryIds';
 import { useNow } from '../../hooks/useNow';
 import { useStampsByBreweryId } from '../../hooks/useStampsByBreweryId';
-import type { Brewery } from '../../lib/api/generated/endpoints';
+import type { Brewery, TimeZone } from '../../lib/api/generated/endpoints';
 import { measureMeters, type Position } from '../../utils/distance';
 import { getMinuteOfWeek, hasListedHours, isOpenAt } from '../../utils/openingHours';
 import { createSearchMatcher, normalizeForSearch } from '../../utils/text';
@@ -39,6 +40,7 @@ export function useBrewerySearch({ text, filters }: SearchCriteria, origin: Posi
       Array.from(breweriesById.values(), brewery => ({
         brewery,
         searchText: `${normalizeForSearch(brewery.name)} ${normalizeForSearch(brewery.city)}`,
+        hasHours: hasListedHours(brewery.hours),
       })),
     [breweriesById],
   );
@@ -46,36 +48,44 @@ export function useBrewerySearch({ text, filters }: SearchCriteria, origin: Posi
   const sortedEntries = useMemo(
     () =>
       entries
-        .map(({ brewery, searchText }) => ({
+        .map(({ brewery, searchText, hasHours }) => ({
           id: brewery.id,
           brewery,
           searchText,
+          hasHours,
           distanceMeters: origin && measureMeters(origin, brewery),
         }))
         .sort((first, second) => (first.distanceMeters ?? 0) - (second.distanceMeters ?? 0)),
     [entries, origin],
   );
 
-  return useMemo(() => {
-    const matchesText = createSearchMatcher(text);
-    let matches: BreweryMatch[] = sortedEntries.filter(entry => matchesText(entry.searchText));
+  const filtered = useMemo(() => {
+    let candidates = sortedEntries;
     if (filters.includes('notStamped')) {
-      matches = matches.filter(({ id }) => !stampsByBreweryId.has(id));
+      candidates = candidates.filter(({ id }) => !stampsByBreweryId.has(id));
     }
     if (filters.includes('hasDeal')) {
-      matches = matches.filter(({ id }) => dealBreweryIds.has(id));
+      candidates = candidates.filter(({ id }) => dealBreweryIds.has(id));
     }
     if (filters.includes('saved')) {
-      matches = matches.filter(({ id }) => savedBreweryIds.has(id));
+      candidates = candidates.filter(({ id }) => savedBreweryIds.has(id));
     }
     if (!filters.includes('openNow')) {
-      return { matches, unlistedHoursCount: 0 };
+      return { candidates, withoutHours: [] };
     }
+    const getLocalMinute = weakMapMemoize((zone: TimeZone) => getMinuteOfWeek(nowMs, zone));
     return {
-      matches: matches.filter(({ brewery }) =>
-        isOpenAt(brewery.hours, getMinuteOfWeek(nowMs, brewery.timeZone)),
+      candidates: candidates.filter(({ brewery }) =>
+        isOpenAt(brewery.hours, getLocalMinute(brewery.timeZone)),
       ),
-      unlistedHoursCount: matches.filter(({ brewery }) => !hasListedHours(brewery.hours)).length,
+      withoutHours: candidates.filter(({ hasHours }) => !hasHours),
     };
-  }, [sortedEntries, text, filters, stampsByBreweryId, dealBreweryIds, savedBreweryIds, nowMs]);
+  }, [sortedEntries, filters, stampsByBreweryId, dealBreweryIds, savedBreweryIds, nowMs]);
+
+  return useMemo(() => {
+    const matchesText = createSearchMatcher(text);
+    const isMatch = ({ searchText }: { searchText: string }) => matchesText(searchText);
+    const matches: BreweryMatch[] = filtered.candidates.filter(isMatch);
+    return { matches, unlistedHoursCount: filtered.withoutHours.filter(isMatch).length };
+  }, [filtered, text]);
 }

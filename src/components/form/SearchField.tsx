@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../styles/metrics';
@@ -16,7 +17,7 @@ interface SearchFieldProps extends Omit<FieldInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ icon = Search, style, ...inputProps }: SearchFieldProps) {
+export const SearchField = memo(({ icon = Search, style, ...inputProps }: SearchFieldProps) => {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
@@ -42,7 +43,7 @@ export function SearchField({ icon = Search, style, ...inputProps }: SearchField
       )}
     </View>
   );
-}
+});
 
 const useStyles = defineStyles(({ colors }) => ({
   box: { borderColor: colors.border },

@@ -149,6 +149,17 @@ describe('search and filters', () => {
     expect(screen.getByText('1 brewery lists no hours, so it isn’t shown.')).toBeOnTheScreen();
   });
 
+  it('counts only the breweries without hours that match the search', async () => {
+    const app = createSignedInApp();
+    app.api.core.breweries.forEach(brewery => delete brewery.hours);
+    await app.launch();
+    await pressButton('Open now', 'checkbox');
+
+    await fillField('Search breweries', 'bayou');
+
+    expect(screen.getByText('1 brewery lists no hours, so it isn’t shown.')).toBeOnTheScreen();
+  });
+
   it('removes a brewery from "Open now" when it closes', async () => {
     const app = createSignedInApp();
     app.api.core.breweries[1].hours = { wed: [{ open: '11:00', close: '12:01' }] };
@@ -286,6 +297,15 @@ describe('"You’re here"', () => {
     expect(
       await screen.findByRole('button', { name: `Check in at ${pecanHollow}` }),
     ).toBeOnTheScreen();
+  });
+
+  it('is hidden during a search', async () => {
+    await createSignedInApp().launch();
+    const card = await screen.findByText(/^You’re here/);
+
+    await fillField('Search breweries', 'bayou');
+
+    expect(card).not.toBeVisible();
   });
 
   it('disappears out of range', async () => {
