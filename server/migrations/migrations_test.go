@@ -39,23 +39,26 @@ func TestDownMigrations_LeaveADatabaseThatMigratesAgain(t *testing.T) {
 	assert.NoError(t, database.Migrate(env.Options.Settings.DatabaseURL))
 }
 
-func TestRankCountMigration_KeepsEveryScore(t *testing.T) {
+func TestRankMigrations_KeepEveryScore(t *testing.T) {
 	env := apptest.Start(t)
 	env.CreateVisitor()
+	runMigration(t, env, "000013_rank_buckets.down.sql")
 	runMigration(t, env, "000012_rank_count.down.sql")
 	env.ExecuteSQL(`INSERT INTO leaderboard_scores (user_id, period, points, reached_at, is_visible)
 		SELECT users.id, period, points, now(), true
 		FROM users, (VALUES ('all', 30), ('2026-12', 20), ('2027-01', 10)) AS scores (period, points)`)
 
 	runMigration(t, env, "000012_rank_count.up.sql")
+	runMigration(t, env, "000013_rank_buckets.up.sql")
 
 	assert.Equal(t, []string{"0 30", "202612 20", "202701 10"}, listScores(env))
 }
 
-func TestRankCountMigration_RestoresTextPeriodsWhenReverted(t *testing.T) {
+func TestRankMigrations_RestoreTextPeriodsWhenReverted(t *testing.T) {
 	env := apptest.Start(t)
 	env.CreateVisitor().EarnStamps(1)
 
+	runMigration(t, env, "000013_rank_buckets.down.sql")
 	runMigration(t, env, "000012_rank_count.down.sql")
 
 	assert.Equal(t, []string{"2027-01 10", "all 10"}, listScores(env))

@@ -17,10 +17,12 @@ SELECT index, dataset_id('user', index) AS id,
        CASE WHEN index < {collectorCount} THEN least(200, {breweryCount}) ELSE 1 + index % 29 END AS stamp_count
 FROM generate_series(0, {userCount} - 1) AS index;
 
+-- The users' latest visits are spread over the current month, and the others over the year before.
 CREATE TEMPORARY TABLE visits AS
 SELECT people.id AS user_id, visit_index, (people.index + visit_index) % {breweryCount} AS brewery_index,
        dataset_id('checkIn', people.index * 1000 + visit_index) AS check_in_id,
-       now() - people.index * interval '1 millisecond' - (stamp_count - 1 - visit_index) * interval '360 days' / stamp_count AS visited_at
+       now() - people.index * (now() - date_trunc('month', now(), 'America/Chicago')) / {userCount}
+             - (stamp_count - 1 - visit_index) * interval '360 days' / stamp_count AS visited_at
 FROM people, generate_series(0, stamp_count - 1) AS visit_index
 ORDER BY visited_at;
 

@@ -51,7 +51,7 @@ func (s *server) loadOwnRank(ctx context.Context, userID uuid.UUID, period int) 
 		return api.OwnRank{Points: optional.GetOr(score.Points, 0), IsHidden: score.IsHidden}, nil
 	}
 	aheadCount, err := s.DB.CountScoresAhead(ctx, sqlcgen.CountScoresAheadParams{
-		Period: period, Points: *score.Points, ReachedAt: *score.ReachedAt, UserID: userID,
+		Period: period, Points: *score.Points, BucketStart: *score.BucketStart, ReachedAt: *score.ReachedAt, UserID: userID,
 	})
 	return api.OwnRank{Rank: new(aheadCount + 1), Points: *score.Points}, err
 }

@@ -137,3 +137,25 @@ func TestGetLeaderboard_RanksAUserBelowTheTop100Exactly(t *testing.T) {
 	assert.Len(t, leaderboard.Items, 100)
 	assert.Equal(t, api.OwnRank{Rank: new(106), Points: 10}, leaderboard.CurrentUser)
 }
+
+func TestGetLeaderboard_RanksTiesOnBothSidesOfABucketStart(t *testing.T) {
+	env := apptest.Start(t)
+	visitor := createRankedVisitor(env, "Marisol", 1)
+	hourStart := apptest.StartTime.Truncate(time.Hour)
+	// 130 other users tie, one a minute, and the 120th does so at hourStart. Their IDs sort first.
+	env.ExecuteSQL(`WITH created AS (
+			INSERT INTO users (id, email, password_hash, display_name, birth_year_confirmed, referral_code, created_at)
+			SELECT lpad(number::text, 32, '0')::uuid, number || '@example.com', '', 'Other', true, lpad(number::text, 8, '0'), $1
+			FROM generate_series(1, 130) AS number
+			RETURNING id, created_at, referral_code::int AS number
+		)
+		INSERT INTO leaderboard_scores (user_id, period, points, reached_at, is_visible)
+		SELECT id, 202701, 10, created_at + (number - 120) * interval '1 minute', true FROM created`, hourStart)
+	expectedRanksByOffset := map[time.Duration]int{-time.Microsecond: 120, 0: 121, 90 * time.Second: 122, time.Hour: 131}
+
+	for offset, expectedRank := range expectedRanksByOffset {
+		env.ExecuteSQL("UPDATE leaderboard_scores SET reached_at = $1 WHERE user_id = $2", hourStart.Add(offset), visitor.GetUser().ID)
+
+		assert.Equal(t, &expectedRank, getLeaderboard(visitor, "month").CurrentUser.Rank, "offset=%s", offset)
+	}
+}
