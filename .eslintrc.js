@@ -25,7 +25,7 @@ const lucideRoot = {
   name: 'lucide-react-native',
   message: 'Import from lucide-react-native/icons/<name>: Metro does not tree-shake the root.',
 };
-const bareFlashList = {
+const flashListImport = {
   name: '@shopify/flash-list',
   importNames: ['FlashList', 'AnimatedFlashList'],
   message: 'Use RecyclingList: FlashList throws on a layout event for a removed row.',
@@ -72,7 +72,7 @@ module.exports = {
         'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
         'no-restricted-imports': [
           'error',
-          { paths: [lucideRoot, bareFlashList], patterns: [devImports, nativeImports] },
+          { paths: [lucideRoot, flashListImport], patterns: [devImports, nativeImports] },
         ],
         'no-restricted-syntax': ['error', colorLiteral, untranslatedAttribute],
       },

@@ -21,17 +21,19 @@ async function launchWithSlowOperation(endpointName) {
   return { ...app, password };
 }
 
-async function submitPasswordChange(app, currentPassword) {
+/** `currentPassword` defaults to the account's password. */
+async function submitSlowPasswordChange(currentPassword?: string) {
+  const app = await launchWithSlowOperation('changePassword');
   await app.openScreen('ChangePassword');
-  await fillField('Current password', currentPassword);
+  await fillField('Current password', currentPassword ?? app.password);
   await fillField('New password', 'a new password');
   await pressButton('Save password');
+  return app;
 }
 
 describe('a save that ends after the user has left its screen', () => {
   it('does not close the screen that is open by then', async () => {
-    const app = await launchWithSlowOperation('changePassword');
-    await submitPasswordChange(app, app.password);
+    const app = await submitSlowPasswordChange();
     await pressButton('Back');
     await app.openScreen('Invite');
 
@@ -54,8 +56,7 @@ describe('a save that ends after the user has left its screen', () => {
   });
 
   it('still reports its failure', async () => {
-    const app = await launchWithSlowOperation('changePassword');
-    await submitPasswordChange(app, 'not the password');
+    await submitSlowPasswordChange('not the password');
     await pressButton('Back');
 
     await advanceTime(responseDelayMs);
@@ -65,8 +66,7 @@ describe('a save that ends after the user has left its screen', () => {
 });
 
 it('closes only the saved form when another screen has opened over it', async () => {
-  const app = await launchWithSlowOperation('changePassword');
-  await submitPasswordChange(app, app.password);
+  const app = await submitSlowPasswordChange();
   await app.openScreen('Notifications');
 
   await advanceTime(responseDelayMs);
@@ -74,7 +74,7 @@ it('closes only the saved form when another screen has opened over it', async ()
   expect(listOpenScreens()).toEqual(['Tabs', 'Notifications']);
 });
 
-it('withdraws the discard question when the save succeeds behind it', async () => {
+it('closes the discard dialog when the pending save succeeds', async () => {
   const app = await launchWithSlowOperation('updateMe');
   await app.openScreen('EditProfile');
   await fillField('Display name', 'Robin');

@@ -7,7 +7,7 @@ export interface RecyclingListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A FlashList whose data may shrink at any time. */
+/** A FlashList that tolerates late layout events. */
 export function RecyclingList<Item>(props: RecyclingListProps<Item>) {
   return <FlashList {...props} CellRendererComponent={ListCell} />;
 }

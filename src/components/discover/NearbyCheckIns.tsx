@@ -62,40 +62,43 @@ function useVisitStatus(breweryId: string, intervalHours: number) {
   return Date.parse(stamp.stampedAt) > intervalStartMs ? 'justStamped' : 'repeatVisit';
 }
 
-const NearbyCard = memo(
-  ({ brewery, intervalHours }: { brewery: Brewery; intervalHours: number }) => {
-    const { t } = useTranslation(['discover', 'brewery']);
-    const navigation = useAppNavigation();
-    const status = useVisitStatus(brewery.id, intervalHours);
-    const canCheckIn = status === 'newStamp' || status === 'repeatVisit';
-    const isStacked = useIsLargeText() && canCheckIn;
-    return (
-      <Surface variant="brand" padding="none" style={styles.card}>
-        <Row gap="md" wrap={isStacked}>
-          <Column gap="none" style={isStacked ? styles.fullWidth : layoutStyles.fill}>
-            <AppText variant="caption" color="textMuted">
-              {t(`here.${status}`)}
-            </AppText>
-            <AppText variant="subheading" numberOfLines={2}>
-              {brewery.name}
-            </AppText>
-          </Column>
-          {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
-          {status === 'justStamped' && <StampedMark />}
-          {canCheckIn && (
-            <Button
-              label={t('brewery:checkIn')}
-              accessibilityLabel={t('here.checkInAt', { name: brewery.name })}
-              size="small"
-              onPress={() => navigation.navigate('CheckIn', { breweryId: brewery.id })}
-              style={isStacked && styles.fullWidth}
-            />
-          )}
-        </Row>
-      </Surface>
-    );
-  },
-);
+interface NearbyCardProps {
+  brewery: Brewery;
+  intervalHours: number;
+}
+
+const NearbyCard = memo(({ brewery, intervalHours }: NearbyCardProps) => {
+  const { t } = useTranslation(['discover', 'brewery']);
+  const navigation = useAppNavigation();
+  const status = useVisitStatus(brewery.id, intervalHours);
+  const canCheckIn = status === 'newStamp' || status === 'repeatVisit';
+  const isStacked = useIsLargeText() && canCheckIn;
+  return (
+    <Surface variant="brand" padding="none" style={styles.card}>
+      <Row gap="md" wrap={isStacked}>
+        <Column gap="none" style={isStacked ? styles.fullWidth : layoutStyles.fill}>
+          <AppText variant="caption" color="textMuted">
+            {t(`here.${status}`)}
+          </AppText>
+          <AppText variant="subheading" numberOfLines={2}>
+            {brewery.name}
+          </AppText>
+        </Column>
+        {status === 'queued' && <Icon icon={Clock} size={26} color="pointsText" />}
+        {status === 'justStamped' && <StampedMark />}
+        {canCheckIn && (
+          <Button
+            label={t('brewery:checkIn')}
+            accessibilityLabel={t('here.checkInAt', { name: brewery.name })}
+            size="small"
+            onPress={() => navigation.navigate('CheckIn', { breweryId: brewery.id })}
+            style={isStacked && styles.fullWidth}
+          />
+        )}
+      </Row>
+    </Surface>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: 14 },

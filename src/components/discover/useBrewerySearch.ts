@@ -59,7 +59,7 @@ export function useBrewerySearch({ text, filters }: SearchCriteria, origin: Posi
     [entries, origin],
   );
 
-  const filtered = useMemo(() => {
+  const filterResult = useMemo(() => {
     let candidates = sortedEntries;
     if (filters.includes('notStamped')) {
       candidates = candidates.filter(({ id }) => !stampsByBreweryId.has(id));
@@ -73,6 +73,7 @@ export function useBrewerySearch({ text, filters }: SearchCriteria, origin: Posi
     if (!filters.includes('openNow')) {
       return { candidates, withoutHours: [] };
     }
+    // Memoized, so that the conversion runs once per time zone instead of once per brewery.
     const getLocalMinute = weakMapMemoize((zone: TimeZone) => getMinuteOfWeek(nowMs, zone));
     return {
       candidates: candidates.filter(({ brewery }) =>
@@ -85,7 +86,7 @@ export function useBrewerySearch({ text, filters }: SearchCriteria, origin: Posi
   return useMemo(() => {
     const matchesText = createSearchMatcher(text);
     const isMatch = ({ searchText }: { searchText: string }) => matchesText(searchText);
-    const matches: BreweryMatch[] = filtered.candidates.filter(isMatch);
-    return { matches, unlistedHoursCount: filtered.withoutHours.filter(isMatch).length };
-  }, [filtered, text]);
+    const matches: BreweryMatch[] = filterResult.candidates.filter(isMatch);
+    return { matches, unlistedHoursCount: filterResult.withoutHours.filter(isMatch).length };
+  }, [filterResult, text]);
 }
